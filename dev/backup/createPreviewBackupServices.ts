@@ -1,0 +1,5 @@
+import type { BackupServices } from '../../src/services/backup/BackupServices';
+
+export function createPreviewBackupServices(): BackupServices {
+  return {};
+}

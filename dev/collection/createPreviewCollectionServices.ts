@@ -1,0 +1,5 @@
+import type { CollectionServices } from '../../src/services/collection/CollectionServices';
+
+export function createPreviewCollectionServices(): CollectionServices {
+  return {};
+}

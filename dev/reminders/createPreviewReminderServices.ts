@@ -1,0 +1,5 @@
+import type { ReminderServices } from '../../src/services/reminders/ReminderServices';
+
+export function createPreviewReminderServices(): ReminderServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { TideServices } from '../../src/services/tides/TideServices';
+
+export function createPreviewTideServices(): TideServices {
+  return {};
+}

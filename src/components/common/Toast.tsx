@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import FlashMessage, { type MessageComponentProps, showMessage } from 'react-native-flash-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
+import { colors, radii, spacing } from '../../styles';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+const TONES = {
+  success: { icon: 'check-circle', color: 'secondaryOnDark', durationMs: 2500 },
+  info: { icon: 'information', color: 'secondaryOnDark', durationMs: 4000 },
+  danger: { icon: 'alert-circle', color: 'accentOnDark', durationMs: 6000 },
+} as const;
+
+type ToastTone = keyof typeof TONES;
+
+export function showToast(message: string, tone: ToastTone = 'info'): void {
+  showMessage({ message, type: tone, duration: TONES[tone].durationMs });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+function ToastCard({ message }: MessageComponentProps): ReactNode {
+  const { icon, color } = TONES[message.type as ToastTone];
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.card, { marginTop: insets.top + spacing.sm }]}>
+      <Icon name={icon} color={color} />
+      <AppText variant="bodyStrong" color="textOnDark" style={styles.message}>
+        {message.message}
+      </AppText>
+    </View>
+  );
+}
+
+/** Renders the toasts of `showToast`. Mount it once, above every screen. */
+export function ToastHost(): ReactNode {
+  return (
+    <FlashMessage position="top" animated={!useIsMotionReduced()} MessageComponent={ToastCard} />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginHorizontal: spacing.lg,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.primaryDark,
+    backgroundColor: colors.overlay,
+  },
+  message: { flex: 1 },
+});

@@ -1,0 +1,5 @@
+import type { BackupServices } from '../../services/backup/BackupServices';
+
+export function createNativeBackupServices(): BackupServices {
+  return {};
+}

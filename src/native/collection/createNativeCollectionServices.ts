@@ -1,0 +1,5 @@
+import type { CollectionServices } from '../../services/collection/CollectionServices';
+
+export function createNativeCollectionServices(): CollectionServices {
+  return {};
+}

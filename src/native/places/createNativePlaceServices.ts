@@ -1,0 +1,5 @@
+import type { PlaceServices } from '../../services/places/PlaceServices';
+
+export function createNativePlaceServices(): PlaceServices {
+  return {};
+}

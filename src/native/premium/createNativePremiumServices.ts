@@ -1,0 +1,5 @@
+import type { PremiumServices } from '../../services/premium/PremiumServices';
+
+export function createNativePremiumServices(): PremiumServices {
+  return { crashReporter: { recordError: error => console.warn(error) } };
+}

@@ -1,0 +1,5 @@
+import type { ReminderServices } from '../../services/reminders/ReminderServices';
+
+export function createNativeReminderServices(): ReminderServices {
+  return {};
+}

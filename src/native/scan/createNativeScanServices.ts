@@ -1,0 +1,5 @@
+import type { ScanServices } from '../../services/scan/ScanServices';
+
+export function createNativeScanServices(): ScanServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { TideServices } from '../../services/tides/TideServices';
+
+export function createNativeTideServices(): TideServices {
+  return {};
+}

@@ -1,0 +1,40 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useEntitlementSync } from '../hooks/useEntitlementSync';
+import { useFindsLoader } from '../hooks/useFindsLoader';
+import { useReminderSync } from '../hooks/useReminderSync';
+import { useTideRefresh } from '../hooks/useTideRefresh';
+import { colors } from '../styles';
+import { RootStack } from './navigators/RootStack';
+import { useReminderNavigation } from './useReminderNavigation';
+import { useScreenCounting } from './useScreenCounting';
+
+const theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: colors.background },
+};
+
+/** Keeps the store current. It renders nothing, so its updates do not re-render the screens. */
+function StoreSync(): null {
+  useFindsLoader();
+  useEntitlementSync();
+  useTideRefresh();
+  useReminderSync();
+  return null;
+}
+
+export function AppNavigator(): ReactNode {
+  const navigationRef = useNavigationContainerRef();
+  useScreenCounting(navigationRef);
+  useReminderNavigation(navigationRef);
+  return (
+    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
+      <StoreSync />
+      <RootStack />
+    </NavigationContainer>
+  );
+}

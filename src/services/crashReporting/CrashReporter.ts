@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  /** Records `error` without personal data. It never throws. */
+  recordError(error: unknown): void;
+}

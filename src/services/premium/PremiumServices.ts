@@ -1,0 +1,5 @@
+import type { CrashReporter } from '../crashReporting/CrashReporter';
+
+export interface PremiumServices {
+  crashReporter: CrashReporter;
+}

@@ -1,0 +1,6 @@
+/** The Toothline mark as SVG paths in a 100 × 100 box, crown up. The app icons use it too. */
+export const TOOTH_CROWN_PATH =
+  'M54 3C55.5 2.5 56.2 3.6 56.3 5.2C57 22 61.5 41 73 58.5C66 54.5 58.5 52.5 50 52.5C41.5 52.5 34 54.5 27 58.5C39.5 42 45 22 52 5.2C52.5 4 53.1 3.3 54 3Z';
+
+export const TOOTH_ROOT_PATH =
+  'M50 57.5C65 57.5 80 64 89 76C94 83 93 92 85.5 95C74 99 63 82 50 82C37 82 26 99 14.5 95C7 92 6 83 11 76C20 64 35 57.5 50 57.5Z';

@@ -1,0 +1,3 @@
+export function createFakePremiumServices() {
+  return { crashReporter: { recordError: jest.fn() } };
+}

@@ -1,0 +1,24 @@
+import type { Services } from '../../src/services/Services';
+import { createFakeBackupServices } from './createFakeBackupServices';
+import { createFakeCollectionServices } from './createFakeCollectionServices';
+import { createFakePlaceServices } from './createFakePlaceServices';
+import { createFakePremiumServices } from './createFakePremiumServices';
+import { createFakeReminderServices } from './createFakeReminderServices';
+import { createFakeScanServices } from './createFakeScanServices';
+import { createFakeTideServices } from './createFakeTideServices';
+import { createFakeCoreServices } from './createFakeCoreServices';
+
+export function createFakeServices() {
+  return {
+    ...createFakeCoreServices(),
+    ...createFakeBackupServices(),
+    ...createFakeCollectionServices(),
+    ...createFakePlaceServices(),
+    ...createFakePremiumServices(),
+    ...createFakeReminderServices(),
+    ...createFakeScanServices(),
+    ...createFakeTideServices(),
+  } satisfies Services;
+}
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
