@@ -1,0 +1,2 @@
+export { loadNodeDetectorSession, MODEL_PATH } from './nodeDetectorSession';
+export { readInputFrame } from './readInputFrame';
