@@ -1,5 +1,6 @@
 import type { PlaceServices } from '../../src/services/places/PlaceServices';
+import { fakeGeocoder } from '../geocoder/fakeGeocoder';
 
 export function createPreviewPlaceServices(): PlaceServices {
-  return {};
+  return { geocoder: fakeGeocoder, MapView: () => null };
 }

@@ -1,3 +1,9 @@
+import { fakeGeocoder } from '../../dev/geocoder/fakeGeocoder';
+import { FakeMapView } from './FakeMapView';
+
 export function createFakePlaceServices() {
-  return {};
+  return {
+    geocoder: { search: jest.fn(fakeGeocoder.search), reverse: jest.fn(fakeGeocoder.reverse) },
+    MapView: FakeMapView,
+  };
 }
