@@ -1,0 +1,1 @@
+"""Scene synthesis, training and ONNX export for the Toothline detector."""

@@ -1,0 +1,1 @@
+"""The two networks and the graph that joins them."""

@@ -1,0 +1,1 @@
+"""Procedural renderer of teeth, lookalikes and ground. It reads no image."""

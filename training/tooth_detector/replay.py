@@ -1,0 +1,54 @@
+"""A ring buffer of mined examples that samples the verifier's mistakes most often."""
+
+import torch
+from torch import Tensor
+
+from .mining import MAX_SHIFT_PX, PATCH_PX, Examples
+from .networks.verifier import CROP_PX
+
+CAPACITY = 300_000
+BASE_PRIORITY = 0.05
+# The cap keeps ambiguous examples, which stay wrong, from filling the batches.
+MAX_PRIORITY = 0.35
+
+
+class ReplayBuffer:
+    """Holds the latest `CAPACITY` examples."""
+
+    def __init__(self) -> None:
+        """Allocate the empty buffer."""
+        self.patches = torch.empty((CAPACITY, PATCH_PX, PATCH_PX, 3), dtype=torch.uint8)
+        self.targets = torch.zeros((CAPACITY, 5))
+        self.errors = torch.zeros(CAPACITY)
+        self.added_count = 0
+
+    def add_examples(self, examples: Examples) -> None:
+        """Append `examples`, overwriting the oldest ones."""
+        indices = (self.added_count + torch.arange(len(examples.errors))) % CAPACITY
+        self.patches[indices] = examples.patches
+        self.targets[indices] = examples.targets
+        self.errors[indices] = examples.errors
+        self.added_count += len(indices)
+
+    def sample_indices(self, batch_count: int, batch_size: int) -> Tensor:
+        """Return `batch_count` rows of example indices."""
+        priorities = (self.errors[: self.added_count] + BASE_PRIORITY).clamp(max=MAX_PRIORITY)
+        indices = torch.multinomial(priorities, batch_count * batch_size, replacement=True)
+        return indices.view(batch_count, batch_size)
+
+    def build_batch(self, indices: Tensor) -> tuple[Tensor, Tensor]:
+        """Return shifted, mirrored and tinted NCHW crops of `indices`, and their targets."""
+        crops, targets = [], []
+        for group_index, group in enumerate(indices.chunk(8)):
+            top, left = torch.randint(2 * MAX_SHIFT_PX + 1, (2,)).tolist()
+            crop = self.patches[group, top : top + CROP_PX, left : left + CROP_PX]
+            y, x = (top - MAX_SHIFT_PX) / CROP_PX, (left - MAX_SHIFT_PX) / CROP_PX
+            target = self.targets[group] + torch.tensor([0, y, x, -y, -x])
+            is_mirrored = group_index % 2 == 1
+            crops.append(crop.flip(1) if is_mirrored else crop)
+            targets.append(target[:, [0, 3, 2, 1, 4]] if is_mirrored else target)
+        count = len(indices)
+        gains = torch.empty(count, 1, 1, 1).uniform_(0.8, 1.2)
+        gains = gains * torch.empty(count, 1, 1, 3).uniform_(0.93, 1.07)
+        pixels = torch.cat(crops).flatten(2).float() * gains[:, 0].repeat(1, 1, CROP_PX)
+        return pixels.view(count, CROP_PX, CROP_PX, 3).permute(0, 3, 1, 2), torch.cat(targets)

@@ -1,0 +1,1 @@
+"""Rendered beaches for the test fixtures and the preview. They hold no photograph."""

@@ -1,0 +1,1 @@
+"""Composites photographed and rendered sprites into labelled scenes."""

@@ -1,0 +1,93 @@
+"""The sprites and backgrounds that scenes are composed of."""
+
+from dataclasses import dataclass
+from pathlib import Path
+from typing import Literal
+
+import cv2
+import numpy as np
+
+from ..arrays import Pixels, Rng, scale_pixels
+from ..rendering.grounds import render_ground
+from ..rendering.lookalikes import render_lookalike
+from ..rendering.teeth import render_tooth
+from .variants import center_on_canvas, cut_fragment, reshade_distractor, vary_cutout
+
+type Split = Literal["train", "holdout"]
+# Copies of one RGBA image, each half the size of the previous one.
+type Mipmap = list[Pixels]
+
+HOLDOUT_PERIOD = 12
+# Neighbouring files often show the two faces of one specimen, so they are held out in runs.
+HOLDOUT_RUN_LENGTH = 4
+GROUND_PX = 384
+
+
+@dataclass(frozen=True)
+class Library:
+    """Sprites and backgrounds of one split."""
+
+    photo_teeth: list[Mipmap]
+    rendered_teeth: list[Mipmap]
+    photo_distractors: list[Mipmap]
+    rendered_distractors: list[Mipmap]
+    photo_backgrounds: list[Pixels]
+    palm_backgrounds: list[Pixels]
+    rendered_backgrounds: list[Pixels]
+
+
+def list_split(directory: Path, split: Split) -> list[Path]:
+    """Return the files of `directory` that belong to `split`."""
+    return [
+        path
+        for index, path in enumerate(sorted(directory.iterdir()))
+        if (index // HOLDOUT_RUN_LENGTH % HOLDOUT_PERIOD == 5) == (split == "holdout")
+    ]
+
+
+def read_image(path: Path, conversion: int) -> Pixels:
+    """Decode `path` and apply the OpenCV colour `conversion`."""
+    image = cv2.imread(str(path), cv2.IMREAD_UNCHANGED)
+    if image is None:
+        raise ValueError(f"Cannot decode image {path}")
+    return np.asarray(cv2.cvtColor(image, conversion))
+
+
+def build_mipmap(sprite: Pixels) -> Mipmap:
+    """Return `sprite` at full, half and quarter size."""
+    return [sprite, scale_pixels(sprite, 0.5), scale_pixels(sprite, 0.25)]
+
+
+def build_mipmaps(sprites: list[Pixels]) -> list[Mipmap]:
+    """Return a mipmap for each sprite that is not degenerate."""
+    return [build_mipmap(sprite) for sprite in sprites if min(sprite.shape[:2]) >= 8]
+
+
+def build_library(rng: Rng, image_directory: Path, split: Split) -> Library:
+    """Read the photographs of `split`, derive their variants and render the rest."""
+    teeth, distractors = (
+        [read_image(path, cv2.COLOR_BGRA2RGBA) for path in list_split(directory, split)]
+        for directory in (image_directory / "teeth", image_directory / "distractors")
+    )
+    backgrounds = {
+        path.name: read_image(path, cv2.COLOR_BGR2RGB)
+        for path in list_split(image_directory / "backgrounds", split)
+    }
+    tooth_canvases = [center_on_canvas(tooth) for tooth in teeth]
+    distractor_canvases = [center_on_canvas(distractor) for distractor in distractors]
+    rendered_count = 10 * len(teeth)
+    return Library(
+        photo_teeth=build_mipmaps([vary_cutout(rng, canvas) for canvas in tooth_canvases * 10]),
+        rendered_teeth=build_mipmaps([render_tooth(rng) for _ in range(rendered_count)]),
+        photo_distractors=build_mipmaps(
+            [vary_cutout(rng, canvas) for canvas in distractor_canvases * 3]
+            + [cut_fragment(rng, photo) for photo in distractors * 3 + list(backgrounds.values())]
+        ),
+        rendered_distractors=build_mipmaps(
+            [render_lookalike(rng) for _ in range(rendered_count)]
+            + [reshade_distractor(rng, canvas) for canvas in distractor_canvases]
+        ),
+        photo_backgrounds=list(backgrounds.values()),
+        palm_backgrounds=[image for name, image in backgrounds.items() if name.startswith("palm")],
+        rendered_backgrounds=[render_ground(rng, GROUND_PX) for _ in range(len(backgrounds))],
+    )

@@ -1,0 +1,80 @@
+"""Derives new sprites from photographs: other outlines, wear, wet gloss and cut fragments."""
+
+import cv2
+import numpy as np
+
+from ..arrays import Floats, Pixels, Rng, blur_image, generate_noise, mix_colors, scale_pixels
+from ..rendering.lookalikes import render_stone
+from ..rendering.outlines import draw_shard_outline
+from ..rendering.shading import (
+    CANVAS_PX,
+    CANVAS_SHAPE,
+    GRID_X,
+    GRID_Y,
+    Surface,
+    crop_sprite,
+    inflate_mask,
+    round_corners,
+    sample_fossil_color,
+    shade_surface,
+)
+
+CUTOUT_PX = 128
+
+
+def center_on_canvas(cutout: Pixels) -> Floats:
+    """Return `cutout` on the renderer's canvas, with its colours extended past its edge."""
+    scaled = scale_pixels(cutout, CUTOUT_PX / max(cutout.shape[:2]))
+    height, width = scaled.shape[:2]
+    top, left = (CANVAS_PX - height) // 2, (CANVAS_PX - width) // 2
+    canvas = np.zeros((*CANVAS_SHAPE, 4), np.float32)
+    canvas[top : top + height, left : left + width] = scaled
+    # Edge pixels hold the photograph's backdrop, which would outline every pasted object.
+    interior = cv2.erode((canvas[..., 3] > 240).astype(np.float32), np.ones((3, 3)))
+    weight = blur_image(interior, 3)[..., None] + 1e-6
+    extended = blur_image(canvas[..., :3] * interior[..., None], 3) / weight
+    canvas[..., :3] = mix_colors(extended, canvas[..., :3], interior)
+    return canvas
+
+
+def deform_canvas(rng: Rng, canvas: Floats) -> Floats:
+    """Bend and taper `canvas` smoothly."""
+    strength = rng.uniform(0, 0.06)
+    x = GRID_X * (1 + rng.normal(0, 0.12) * GRID_Y) + rng.normal(0, 0.08) * GRID_Y**2
+    y = GRID_Y + rng.normal(0, 0.1) * GRID_X**2
+    maps = [
+        (axis + strength * generate_noise(rng, CANVAS_SHAPE, 55) + 1) * (CANVAS_PX / 2)
+        for axis in (x, y)
+    ]
+    return np.asarray(cv2.remap(canvas, maps[0], maps[1], cv2.INTER_LINEAR))
+
+
+def vary_cutout(rng: Rng, canvas: Floats) -> Pixels:
+    """Return a deformed, worn, stained or relit copy of a tooth or a distractor."""
+    canvas = deform_canvas(rng, canvas)
+    color, mask = canvas[..., :3], canvas[..., 3] / 255
+    if rng.random() < 0.3:
+        is_chipped = GRID_X * rng.choice([-1, 1]) + GRID_Y * 0.4 > rng.uniform(0.55, 1.3)
+        worn_mask = np.minimum(mask, round_corners(mask * ~is_chipped, rng.uniform(1.5, 6)))
+        mask = worn_mask if worn_mask.sum() > 0.75 * mask.sum() else mask
+    if rng.random() < 0.3:
+        stains = generate_noise(rng, CANVAS_SHAPE, rng.uniform(15, 70))[..., None]
+        color = color * np.exp(stains * (0.2 + rng.normal(0, 0.05, 3)))
+    if rng.random() < 0.35:
+        height = inflate_mask(mask, rng.uniform(0, 0.5)) * rng.uniform(0.4, 0.9)
+        height += blur_image(color[..., 1], 1.5) * 0.03
+        color = shade_surface(rng, Surface(mask, height, color, rng.uniform(0, 0.9)))
+    return crop_sprite(color, mask)
+
+
+def cut_fragment(rng: Rng, photo: Pixels) -> Pixels:
+    """Cut an angular fragment out of the middle of `photo`."""
+    height, width = photo.shape[:2]
+    middle = photo[height // 4 : 3 * height // 4 + 1, width // 4 : 3 * width // 4 + 1, :3]
+    texture = cv2.resize(middle, CANVAS_SHAPE, interpolation=cv2.INTER_LINEAR)
+    return crop_sprite(texture, draw_shard_outline(rng))
+
+
+def reshade_distractor(rng: Rng, canvas: Floats) -> Pixels:
+    """Render the outline of a photographed distractor as a glossy fossil-coloured stone."""
+    return render_stone(rng, canvas[..., 3] / 255, sample_fossil_color(rng), rng.uniform(0, 0.7))
