@@ -2,6 +2,7 @@ import type { Box, Detection } from '../../models/Detection';
 import { getCenterOffset, getMeanSide, translateBox, type Vector } from './boxes';
 
 const CONFIRMATION_HIT_COUNT = 3;
+const MAX_CONFIRMATION_OFFSET = 0.06;
 const MAX_UNCONFIRMED_MISS_COUNT = 2;
 const MAX_VISIBLE_MISS_COUNT = 3;
 
@@ -42,6 +43,18 @@ function smoothBox(predicted: Box, detected: Box): Box {
   };
 }
 
+/**
+ * The second hit only measures the camera's movement. The confirming one must lie where that
+ * movement predicts, which unrelated false positives rarely do.
+ */
+function isEvidence(history: TrackHistory, { box }: Detection): boolean {
+  if (history.hitCount !== CONFIRMATION_HIT_COUNT - 1) {
+    return true;
+  }
+  const offset = getCenterOffset(history.box, box);
+  return Math.hypot(offset.x, offset.y) <= Math.max(MAX_CONFIRMATION_OFFSET, getMeanSide(box));
+}
+
 export function startHistory(id: number, detection: Detection, nowMs: number): TrackHistory {
   const { box, confidence } = detection;
   return { id, box, confidence, hitCount: 1, missCount: 0, lastSeenMs: nowMs };
@@ -56,7 +69,7 @@ export function recordHit(
     id: history.id,
     box: smoothBox(history.box, detection.box),
     confidence: interpolate(history.confidence, detection.confidence, SMOOTHING_GAIN),
-    hitCount: history.hitCount + 1,
+    hitCount: history.hitCount + Number(isEvidence(history, detection)),
     missCount: 0,
     lastSeenMs: nowMs,
   };
