@@ -1,3 +1,5 @@
+import { createFakeTideSource } from './createFakeTideSource';
+
 export function createFakeTideServices() {
-  return {};
+  return { tideSource: createFakeTideSource() };
 }

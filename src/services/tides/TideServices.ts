@@ -1,1 +1,5 @@
-export type TideServices = object;
+import type { TideSource } from './TideSource';
+
+export interface TideServices {
+  tideSource: TideSource;
+}

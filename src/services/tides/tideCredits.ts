@@ -1,0 +1,3 @@
+import type { Credit } from '../../models/Credit';
+
+export const TIDE_CREDITS: Credit[] = [];
