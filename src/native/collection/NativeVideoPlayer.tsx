@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Video from 'react-native-video';
+import type { VideoPlayerProps } from '../../services/collection/CollectionServices';
+
+export function NativeVideoPlayer({ uri, onEnd, onError }: VideoPlayerProps): ReactNode {
+  return (
+    <Video
+      source={{ uri }}
+      resizeMode="contain"
+      // The camera and the chime share the app's audio session, which the player would reconfigure.
+      disableAudioSessionManagement
+      onEnd={onEnd}
+      onError={onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
