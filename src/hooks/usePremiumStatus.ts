@@ -1,7 +1,8 @@
+import { useMemo } from 'react';
+import { getAdUnlockEndMs } from '../services/entitlement/entitlementRules';
 import { selectIsSubscribed } from '../store/entitlement/entitlementSlice';
 import { useAppSelector } from '../store/hooks';
-import { SECOND_MS } from '../utils/time';
-import { useNowMs } from './useNowMs';
+import { useServices } from './useServices';
 
 export interface PremiumStatus {
   isPremium: boolean;
@@ -9,11 +10,16 @@ export interface PremiumStatus {
   adUnlockEndMs: number | null;
 }
 
+/** Re-renders only when the status changes: `useEntitlementSync` ends an unlock in the store. */
 export function usePremiumStatus(): PremiumStatus {
+  const { clock } = useServices();
   const isSubscribed = useAppSelector(selectIsSubscribed);
-  const adUnlockUntil = useAppSelector(state => state.entitlement.adUnlockUntil);
-  const nowMs = useNowMs(SECOND_MS);
-  const endMs = adUnlockUntil === null ? 0 : Date.parse(adUnlockUntil);
-  const adUnlockEndMs = !isSubscribed && nowMs < endMs ? endMs : null;
-  return { isPremium: isSubscribed || adUnlockEndMs !== null, adUnlockEndMs };
+  // The clock covers the first render, where the stored unlock may already be over.
+  const adUnlockEndMs = useAppSelector(state =>
+    isSubscribed ? null : getAdUnlockEndMs(state.entitlement, clock.getNowMs()),
+  );
+  return useMemo(
+    () => ({ isPremium: isSubscribed || adUnlockEndMs !== null, adUnlockEndMs }),
+    [adUnlockEndMs, isSubscribed],
+  );
 }

@@ -1,30 +1,41 @@
-import { createSlice } from '@reduxjs/toolkit';
-import * as v from 'valibot';
-import { adUnlockLogSchema, entitlementSchema } from '../../models/Entitlement';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  type Entitlement,
+  entitlementSchema,
+  FREE_ENTITLEMENT,
+  type Subscription,
+} from '../../models/Entitlement';
+import * as rules from '../../services/entitlement/entitlementRules';
 import type { PersistedSlice } from '../persistence/PersistedSlice';
 import type { RootState } from '../types';
 
-const schema = v.object({ ...entitlementSchema.entries, adUnlockLog: v.array(adUnlockLogSchema) });
+const slice = createSlice({
+  name: 'entitlement',
+  initialState: FREE_ENTITLEMENT,
+  reducers: {
+    applySubscription: (state, { payload }: PayloadAction<Subscription | null>) =>
+      rules.applySubscription(state, payload),
+    expireCachedSubscription: (state, { payload }: PayloadAction<{ nowMs: number }>) =>
+      rules.expireCachedSubscription(state, payload.nowMs),
+    grantAdUnlock: (state, { payload }: PayloadAction<{ time: rules.LocalTime; id: string }>) =>
+      rules.grantAdUnlock(state, payload.time, payload.id),
+    advanceAdUnlock: (state, { payload }: PayloadAction<{ nowMs: number; minElapsedMs: number }>) =>
+      rules.advanceAdUnlock(state, payload.nowMs, payload.minElapsedMs),
+  },
+});
 
-type EntitlementState = v.InferOutput<typeof schema>;
+export const { advanceAdUnlock, applySubscription, expireCachedSubscription, grantAdUnlock } =
+  slice.actions;
 
-const initialState: EntitlementState = {
-  subscriptionActive: false,
-  productId: null,
-  expiresAt: null,
-  adUnlockUntil: null,
-  adUnlockLog: [],
-};
-
-const slice = createSlice({ name: 'entitlement', initialState, reducers: {} });
-
-export const entitlementSlice: PersistedSlice<EntitlementState> = {
+export const entitlementSlice: PersistedSlice<Entitlement> = {
   reducer: slice.reducer,
-  schema,
+  schema: entitlementSchema,
+  // The store supplies the subscription again at launch.
+  isDisposable: true,
 };
 
 export const selectIsSubscribed = (state: RootState): boolean =>
   state.entitlement.subscriptionActive;
 
 export const selectFavouriteLimit = (state: RootState): number =>
-  selectIsSubscribed(state) ? 3 : 1;
+  rules.FAVOURITE_LIMITS[selectIsSubscribed(state) ? 'subscriber' : 'free'];
