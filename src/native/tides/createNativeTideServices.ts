@@ -1,5 +1,6 @@
+import { createHarmonicTideSource } from '../../services/tides/createHarmonicTideSource';
 import type { TideServices } from '../../services/tides/TideServices';
 
 export function createNativeTideServices(): TideServices {
-  return {};
+  return { tideSource: createHarmonicTideSource({ getNowMs: Date.now }) };
 }
