@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import {
+  AppText,
+  Button,
+  type IconName,
+  ListGroup,
+  ListRow,
+  Notice,
+} from '../../components/common';
+
+const TIPS: { icon: IconName; title: string; detail: string }[] = [
+  {
+    icon: 'cellphone-arrow-down',
+    title: 'Go slowly, phone facing down',
+    detail: 'It buzzes at a possible tooth. Tap the picture to focus.',
+  },
+  {
+    icon: 'waves',
+    title: 'Follow the shell line',
+    detail: 'Try a low or falling tide, or after a storm. Wet teeth show best.',
+  },
+  {
+    icon: 'triangle-outline',
+    title: 'Look for a glossy Y or T',
+    detail: 'Most are black; some are grey, brown or tan. Found one? Search nearby.',
+  },
+  {
+    icon: 'hand-back-right-outline',
+    title: 'Check it by hand',
+    detail: 'Dark pebbles and broken shells can fool the scanner, and it can miss teeth.',
+  },
+];
+
+export function HelpSheet({ onClose }: { onClose: () => void }): ReactNode {
+  return (
+    <>
+      <AppText role="heading" variant="subtitle" isCentered>
+        How to find teeth
+      </AppText>
+      <ListGroup>
+        {TIPS.map(tip => (
+          <ListRow key={tip.title} {...tip} />
+        ))}
+      </ListGroup>
+      <Notice
+        tone="warning"
+        message="Keep away from cliffs and watch the rising tide. Check local rules: some parks forbid collecting."
+      />
+      <Button label="Got it" onPress={onClose} />
+    </>
+  );
+}
