@@ -51,7 +51,7 @@ interface DetectionOverlayProps {
 export function DetectionOverlay({ scanner, viewSize }: DetectionOverlayProps): ReactNode {
   const tracks = useSyncExternalStore(scanner.subscribe, scanner.getTracks);
   return (
-    <View style={styles.overlay}>
+    <View testID="detection-overlay" style={styles.overlay}>
       {tracks.map(track => (
         <DetectionBox key={track.id} track={track} viewSize={viewSize} />
       ))}
