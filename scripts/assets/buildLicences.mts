@@ -8,7 +8,7 @@ import {
   scanDependencies,
   writeAboutLibrariesNPMOutput,
   writeLicensePlistNPMOutput,
-} from '@callstack/licenses';
+} from '@callstack/licenses/node';
 
 const licences = scanDependencies(resolve('package.json'), () => ({
   includeDevDependencies: false,

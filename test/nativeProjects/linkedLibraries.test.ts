@@ -1,0 +1,65 @@
+import { sdkVersions as firebaseVersions } from '../../node_modules/@react-native-firebase/app/package.json';
+import { dependencies } from '../../package.json';
+import { buildSettingsByConfiguration } from './support/iosProject';
+import {
+  getChildren,
+  listFiles,
+  readLinkedLibraries,
+  readText,
+  readXml,
+} from './support/projectFiles';
+
+const libraries = readLinkedLibraries();
+
+function listPermissions(manifestPath: string): string[] {
+  return getChildren(readXml(manifestPath), 'uses-permission').map(
+    ({ attributes }) => attributes.name,
+  );
+}
+
+describe('linked libraries', () => {
+  it('add no Android permission that the app neither requests nor removes', () => {
+    const libraryPermissions = libraries
+      .flatMap(({ platforms }) => listFiles(`${platforms.android.sourceDir}/src`, '.xml'))
+      .filter(path => /\/main\/AndroidManifest\w*\.xml$/.test(path))
+      .flatMap(listPermissions);
+
+    expect(libraryPermissions).toContain('android.permission.VIBRATE');
+    expect(listPermissions('android/app/src/main/AndroidManifest.xml')).toEqual(
+      expect.arrayContaining(libraryPermissions),
+    );
+  });
+
+  it('set the minimum iOS version of the Podfile and the Xcode project', () => {
+    const minimumPattern = /(?::ios,|:ios =>|ios:|ios\.deployment_target =) ['"]([\d.]+)['"]/;
+    const minimumVersions = libraries.map(({ platforms }) =>
+      Number(minimumPattern.exec(readText(platforms.ios.podspecPath))?.[1] ?? 0),
+    );
+    const requiredVersion = Math.max(...minimumVersions);
+
+    expect(Number(minimumPattern.exec(readText('ios/Podfile'))?.[1])).toBe(requiredVersion);
+    for (const settings of Object.values(buildSettingsByConfiguration)) {
+      expect(Number(settings.IPHONEOS_DEPLOYMENT_TARGET)).toBe(requiredVersion);
+    }
+  });
+
+  it('pin the native ONNX Runtime to the version of its JavaScript package', () => {
+    const version = dependencies['onnxruntime-react-native'];
+    const directory = 'node_modules/onnxruntime-react-native';
+
+    expect(readText(`${directory}/android/build.gradle`)).toContain(
+      `onnxruntime-android:${version}@aar`,
+    );
+    expect(readText(`${directory}/onnxruntime-react-native.podspec`)).toContain(
+      `"onnxruntime-c", "${version}"`,
+    );
+  });
+
+  it('get the Gradle plugin versions that React Native Firebase supports', () => {
+    const { gmsGoogleServicesGradle, firebaseCrashlyticsGradle } = firebaseVersions.android;
+    const rootBuildScript = readText('android/build.gradle');
+
+    expect(rootBuildScript).toContain(`google-services:${gmsGoogleServicesGradle}"`);
+    expect(rootBuildScript).toContain(`firebase-crashlytics-gradle:${firebaseCrashlyticsGradle}"`);
+  });
+});
