@@ -7,7 +7,6 @@ import type { ReactNode } from 'react';
 import { useEntitlementSync } from '../hooks/useEntitlementSync';
 import { useFindsLoader } from '../hooks/useFindsLoader';
 import { useReminderSync } from '../hooks/useReminderSync';
-import { useTideRefresh } from '../hooks/useTideRefresh';
 import { colors } from '../styles';
 import { RootStack } from './navigators/RootStack';
 import { useReminderNavigation } from './useReminderNavigation';
@@ -22,7 +21,6 @@ const theme = {
 function StoreSync(): null {
   useFindsLoader();
   useEntitlementSync();
-  useTideRefresh();
   useReminderSync();
   return null;
 }
