@@ -13,6 +13,8 @@ import { getMainLensZoom, selectRearDevice } from './selectRearDevice';
 import { useFrameReader } from './useFrameReader';
 import { useVideoRecorder } from './useVideoRecorder';
 
+const BACKGROUND_INTERRUPTION = 'video-device-not-available-in-background';
+
 /** CameraX rejects a torch or focus request when a newer one replaces it or the camera closes. */
 function ignoreCancellation(): void {}
 
@@ -80,7 +82,11 @@ function DeviceView({
         notifyConfigured();
       }}
       onStarted={reportReady}
-      onInterruptionStarted={() => onStateChange({ status: 'interrupted' })}
+      // Android also stops for a moment while an active session is reconfigured.
+      onStopped={() => isActive || onStateChange({ status: 'starting' })}
+      onInterruptionStarted={reason =>
+        onStateChange({ status: reason === BACKGROUND_INTERRUPTION ? 'starting' : 'interrupted' })
+      }
       onInterruptionEnded={reportReady}
       onError={error => onStateChange({ status: 'failed', error })}
     />

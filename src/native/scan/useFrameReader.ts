@@ -10,7 +10,6 @@ import {
   type InputFrame,
 } from '../../services/detection';
 import { CAMERA_FRAME_SIZE } from '../../services/scan/Camera';
-import { toPortraitSize } from './toPortraitSize';
 
 /** What the camera's thread sends to the JavaScript thread. */
 interface ResizedFrame extends FrameSize {
@@ -31,9 +30,8 @@ interface FrameReader {
 }
 
 function toInputFrame(frame: ResizedFrame): InputFrame {
-  const { buffer, width, height, sourceFocalLengthPx } = frame;
-  const source = toPortraitSize(frame.sourceSize);
-  const coverScale = Math.max(width / source.width, height / source.height);
+  const { buffer, width, height, sourceSize, sourceFocalLengthPx } = frame;
+  const coverScale = Math.max(width / sourceSize.width, height / sourceSize.height);
   const focalLengthPx = sourceFocalLengthPx
     ? sourceFocalLengthPx * coverScale
     : estimateFocalLengthPx(frame);
@@ -46,6 +44,9 @@ function sendResizedFrame(
   receiveFrame: (frame: ResizedFrame) => void,
 ): void {
   'worklet';
+  if (frame.orientation !== 'up') {
+    throw new Error(`frame.orientation is "${frame.orientation}", expected "up"`);
+  }
   const resized = resizer.resize(frame);
   try {
     // scheduleOnRN copies the buffer before it returns, so the GPU's memory can be released.
@@ -65,7 +66,6 @@ function sendResizedFrame(
 export function useFrameReader(mode: ScanMode): FrameReader {
   const [isFrameRequested] = useState(() => createSynchronizable(false));
   const request = useRef<FrameRequest | null>(null);
-  // The resizer also rotates each frame upright.
   const { resizer, error } = useResizer({
     ...getInputSize(mode, CAMERA_FRAME_SIZE),
     channelOrder: 'rgb',
@@ -107,6 +107,9 @@ export function useFrameReader(mode: ScanMode): FrameReader {
   const frameOutput = useFrameOutput({
     targetResolution: CAMERA_FRAME_SIZE,
     pixelFormat: 'yuv',
+    // The camera and the resizer 5.2.1 give "left" and "right" opposite meanings, so the resizer
+    // would turn a sideways frame upside down. An upright frame needs no rotation from it.
+    enablePhysicalBufferRotation: true,
     enableCameraMatrixDelivery: true,
     onFrame,
     // Without a handler the library logs a warning for each frame that it drops.

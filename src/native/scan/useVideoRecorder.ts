@@ -4,7 +4,7 @@ import { type CameraVideoOutput, VisionCamera } from 'react-native-vision-camera
 import { type Camera, CAMERA_FRAME_SIZE } from '../../services/scan/Camera';
 import { startRecording } from './captureMedia';
 
-const CONFIGURATION_TIMEOUT_MS = 10_000;
+const STEP_TIMEOUT = { milliseconds: 10_000 };
 
 interface VideoRecorder {
   /** Null except during a recording. */
@@ -32,8 +32,8 @@ export function useVideoRecorder(): VideoRecorder {
     try {
       const configuration = new Promise<void>(resolve => (onConfigured.current = resolve));
       setVideoOutput(output);
-      await pTimeout(configuration, { milliseconds: CONFIGURATION_TIMEOUT_MS });
-      const recording = await startRecording(output);
+      await pTimeout(configuration, STEP_TIMEOUT);
+      const recording = await pTimeout(startRecording(output), STEP_TIMEOUT);
       return { ...recording, video: recording.video.finally(detachOutput) };
     } catch (error) {
       detachOutput();

@@ -61,6 +61,13 @@ export function useScanViewModel(viewSize: FrameSize): ScanViewModel {
     }
   }, [cameraState, crashReporter]);
 
+  // A failure often has its cause in another app, so each return to Scan tries again.
+  useEffect(() => {
+    if (isVisible) {
+      setCameraState(state => (state.status === 'failed' ? { status: 'starting' } : state));
+    }
+  }, [isVisible]);
+
   return {
     scanner,
     modeStatus,

@@ -29,6 +29,17 @@ describe('the session', () => {
     expect(library.props.isActive).toBe(false);
   });
 
+  test.each([
+    { isActive: false, expectedStates: [[{ status: 'starting' }]] },
+    { isActive: true, expectedStates: [] },
+  ])('reports a stop only while inactive (isActive $isActive)', async testCase => {
+    const onStateChange = await renderCameraView({ isActive: testCase.isActive });
+
+    library.props.onStopped();
+
+    expect(onStateChange.mock.calls).toEqual(testCase.expectedStates);
+  });
+
   test('reports an interruption and its end', async () => {
     const onStateChange = await renderCameraView();
 

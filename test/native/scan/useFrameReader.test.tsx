@@ -4,7 +4,7 @@ import { library, startCamera } from './visionCameraMocks';
 
 /** Passes one frame to the worklet, as the camera's thread does. */
 function emitFrame(fields: Partial<Frame> = {}) {
-  const frame = { width: 1280, height: 720, orientation: 'left', dispose: jest.fn(), ...fields };
+  const frame = { width: 720, height: 1280, orientation: 'up', dispose: jest.fn(), ...fields };
   library.frameOptions.onFrame(frame as Frame);
   return frame;
 }
@@ -49,18 +49,31 @@ test.each([
   ]);
 });
 
+describe('rotation', () => {
+  test('is left to the camera, which delivers upright frames however its sensor lies', async () => {
+    await startCamera();
+
+    expect(library.frameOptions.enablePhysicalBufferRotation).toBe(true);
+  });
+
+  test.each(['left', 'right', 'down'] as const)(
+    'rejects a frame that is still rotated %s, whose boxes would miss their teeth',
+    async orientation => {
+      await expect(readFrame(await startCamera(), { orientation })).rejects.toThrow(orientation);
+    },
+  );
+});
+
 describe('the focal length', () => {
   test.each([
-    { orientation: 'up', width: 1080, height: 1440 },
-    { orientation: 'down', width: 1080, height: 1440 },
-    { orientation: 'left', width: 1440, height: 1080 },
-    { orientation: 'right', width: 1440, height: 1080 },
-  ] as const)('is scaled from the intrinsics of a cropped $orientation frame', async fields => {
-    const camera = await startCamera();
+    { width: 1080, height: 1440, expectedFocalLengthPx: 500 },
+    { width: 1080, height: 1920, expectedFocalLengthPx: 375 },
+  ])('is scaled from the intrinsics of a $width x $height frame', async testCase => {
+    const { expectedFocalLengthPx, ...size } = testCase;
 
-    const frame = await readFrame(camera, { ...fields, cameraIntrinsicMatrix: [1125] });
+    const frame = await readFrame(await startCamera(), { ...size, cameraIntrinsicMatrix: [1125] });
 
-    expect(frame.focalLengthPx).toBeCloseTo((1125 * 640) / 1440);
+    expect(frame.focalLengthPx).toBeCloseTo(expectedFocalLengthPx);
   });
 
   test("is a main lens's when the camera reports no intrinsics", async () => {

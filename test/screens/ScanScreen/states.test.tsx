@@ -73,6 +73,17 @@ describe('the camera', () => {
     expect(queryBoxes()).toHaveLength(1);
   });
 
+  test('starts again on return to the app after an error', async () => {
+    const services = await renderApp();
+    const error = new Error('Camera in use');
+    await act(async () => services.camera.viewProps!.onStateChange({ status: 'failed', error }));
+
+    await setForeground(services, false);
+    await setForeground(services, true);
+
+    expect(services.camera.viewProps?.isActive).toBe(true);
+  });
+
   test('lights the torch when its button is pressed', async () => {
     const services = await renderApp();
 
