@@ -52,7 +52,8 @@ async function replaceFavourites(source: TideSource, samples: Sample[]): Promise
     _persist: JSON.stringify({ version: SLICE_FORMAT_VERSION, rehydrated: true }),
   };
   await previewStorage.setItem(`${KEY_PREFIX}favourites`, JSON.stringify(storedSlice));
-  window.location.reload();
+  // After this action has resolved for its caller.
+  setTimeout(() => window.location.reload());
 }
 
 export function defineSampleFavouriteActions(source: TideSource): void {
