@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { showToast } from '../../components/common';
 import { usePremiumStatus } from '../../hooks/usePremiumStatus';
 import type { ScanMode } from '../../models/Detection';
-import { formatRange } from '../../services/scan/scanText';
+import { getRangeLabel } from '../../services/scan/scanText';
 import { useAppSelector } from '../../store/hooks';
 import { selectUnits } from '../../store/settings/settingsSlice';
 
@@ -17,7 +17,7 @@ export interface ScanModeStatus {
 export function useScanMode(isVisible: boolean): ScanModeStatus {
   const { isPremium, adUnlockEndMs } = usePremiumStatus();
   const mode = isPremium ? 'premium' : 'basic';
-  const range = formatRange(mode, useAppSelector(selectUnits));
+  const range = getRangeLabel(mode, useAppSelector(selectUnits));
   const wasPremium = useRef(isPremium);
 
   useEffect(() => {

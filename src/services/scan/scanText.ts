@@ -14,7 +14,7 @@ const REGION_NAMES = [
   ['bottom left', 'bottom', 'bottom right'],
 ];
 
-export function formatRange(mode: ScanMode, units: Units): string {
+export function getRangeLabel(mode: ScanMode, units: Units): string {
   return RANGE_LABELS[units][mode];
 }
 
