@@ -3,12 +3,14 @@ import './previewMap.css';
 import L from 'leaflet';
 import { type ReactNode, useEffect, useMemo, useRef, useState, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { loadPlaceIndex } from '../../src/services/geocoding/createBundledGeocoder';
 import { fitCamera, MAX_ZOOM, type MapSize } from '../../src/services/map/mapCamera';
 import type { MapViewProps } from '../../src/services/map/MapView';
 import { createPinIndex } from '../../src/services/map/pinClusters';
 import { defineControl } from '../controls/previewControls';
 import { addCoastline } from './addCoastline';
 import { drawMarkers } from './drawMarkers';
+import { drawPlaceLabels } from './drawPlaceLabels';
 
 const mapControl = defineControl({
   id: 'map',
@@ -46,6 +48,14 @@ function LeafletMap(props: MapViewProps): ReactNode {
       propsRef.current.onMapPress?.({ lat, lng });
     });
     addCoastline(L.layerGroup().addTo(newMap));
+    const labelLayer = L.layerGroup().addTo(newMap);
+    const placeIndex = loadPlaceIndex();
+    newMap.on('moveend', async () => {
+      const index = await placeIndex;
+      if (container.isConnected) {
+        drawPlaceLabels(newMap, labelLayer, index);
+      }
+    });
 
     // The container has no size while its screen is hidden, so the first fit waits for one.
     let isFitted = false;

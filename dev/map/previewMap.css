@@ -46,3 +46,7 @@
   -webkit-text-stroke: 3px #f7f4ec;
   paint-order: stroke fill;
 }
+
+.preview-map-label span::before {
+  content: attr(data-name);
+}

@@ -1,5 +1,7 @@
+import { createBundledGeocoder } from '../../services/geocoding/createBundledGeocoder';
 import type { PlaceServices } from '../../services/places/PlaceServices';
+import { NativeMapView } from './NativeMapView';
 
 export function createNativePlaceServices(): PlaceServices {
-  return {};
+  return { geocoder: createBundledGeocoder(), MapView: NativeMapView };
 }

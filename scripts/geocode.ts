@@ -1,0 +1,31 @@
+/** Prints the address search results, best first, with the app's own code. */
+import { parseArgs } from 'node:util';
+import { createBundledGeocoder } from '../src/services/geocoding/createBundledGeocoder';
+
+const USAGE = 'Usage: npm run geocode -- [--json] TEXT';
+
+async function printMatches(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    options: { json: { type: 'boolean' } },
+    allowPositionals: true,
+  });
+  if (positionals.length === 0) {
+    throw new Error(USAGE);
+  }
+  const matches = await createBundledGeocoder().search(positionals.join(' '));
+  if (values.json) {
+    console.log(JSON.stringify(matches.map(({ address, lat, lng }) => ({ address, lat, lng }))));
+    return;
+  }
+  for (const { address, lat, lng } of matches) {
+    console.log(`${lat.toFixed(3).padStart(7)} ${lng.toFixed(3).padStart(8)}  ${address}`);
+  }
+  if (matches.length === 0) {
+    console.log('No match. Include a beach, a town or a US ZIP code.');
+  }
+}
+
+printMatches().catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});
