@@ -7,8 +7,8 @@ import type { CameraFeed } from './CameraFeed';
 
 const DISTANCES_M = { '20 cm': 0.2, '60 cm': 0.6, '1.1 m': 1.1 };
 
-const PAUSE_SEC = 7;
-const WALK_SEC = 3;
+const PAUSE_SEC = 10;
+const WALK_SEC = 7;
 
 /** The hand's sway, as a fraction of the view's width. */
 const SWAY_RATIO = 0.07;

@@ -9,7 +9,7 @@ import {
   updateTracks,
 } from '../detection';
 import type { Unsubscribe } from '../platform/Lifecycle';
-import type { Camera } from './Camera';
+import type { Camera, Point } from './Camera';
 import { isBoxInView } from './viewport';
 
 /** A higher rate only heats the phone. */
@@ -18,6 +18,9 @@ const MIN_FRAME_INTERVAL_MS = Math.ceil(SECOND_MS / MAX_INFERENCES_PER_SEC);
 
 /** A frame can fail while the camera restarts. This many failures in a row stop the scan. */
 const MAX_FAILURE_COUNT = 3;
+
+/** The ground's movement is not extrapolated over a longer inference. */
+const MAX_LEAD_MS = 250;
 
 const NO_TRACKS: Track[] = [];
 
@@ -32,6 +35,16 @@ export interface ScanOptions extends DetectionOptions {
 
 function waitUntil(timeMs: number): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, Math.max(0, timeMs - performance.now())));
+}
+
+/** Moves `track` to where its tooth lies by now, since the feed kept moving during the inference. */
+function extrapolateTrack(track: Track, velocity: Point, inferenceMs: number): Track {
+  const leadMs = Math.min(MAX_LEAD_MS, inferenceMs);
+  const { box } = track;
+  return {
+    ...track,
+    box: { ...box, x: box.x + velocity.x * leadMs, y: box.y + velocity.y * leadMs },
+  };
 }
 
 /**
@@ -87,6 +100,7 @@ export class Scanner {
     if (signal.aborted) {
       return;
     }
+    const frameTimeMs = performance.now();
     const inference = detectTeeth(options.session, frame, options);
     this.lastInference = inference;
     const detections = await inference;
@@ -94,11 +108,14 @@ export class Scanner {
       return;
     }
 
+    const inferenceMs = performance.now() - frameTimeMs;
     const visibleDetections = detections.filter(({ box }) => isBoxInView(box, options.viewSize));
-    const update = updateTracks(this.trackerState, visibleDetections, performance.now());
+    const update = updateTracks(this.trackerState, visibleDetections, frameTimeMs);
     const newTrack = update.tracks.find(({ id }) => !this.tracks.some(track => track.id === id));
     this.trackerState = update.state;
-    this.publishTracks(update.tracks);
+    this.publishTracks(
+      update.tracks.map(track => extrapolateTrack(track, update.state.velocity, inferenceMs)),
+    );
     if (update.shouldAlert && newTrack) {
       options.onAlert(newTrack);
     }

@@ -128,6 +128,24 @@ describe('a second tooth', () => {
   });
 });
 
+test('a box is drawn where a moving tooth lies when the inference ends', async () => {
+  const { scanner, camera, session } = startScanner({ inferenceMs: 100 });
+  const startMs = Date.now();
+  // The tooth crosses 3% of the frame during each inference.
+  const getTooth = () => createTooth({ y: 0.1 + 0.0003 * (Date.now() - startMs) });
+  camera.showScene(mode => {
+    session.teeth = [getTooth()];
+    return createBlankFrame(mode);
+  });
+  await advanceTime(2000);
+  const errors: number[] = [];
+  scanner.subscribe(() => errors.push(scanner.getTracks()[0].box.y - getTooth().box.y));
+
+  await advanceTime(200);
+
+  expect(errors[0]).toBeCloseTo(0, 2);
+});
+
 test('clearing the tracks does not cut the cooldown short', async () => {
   const { scanner, session, onAlert } = startScanner();
   session.teeth = [createTooth()];
