@@ -6,6 +6,7 @@ import type { StillEncoder } from '../media/StillEncoder';
 
 export interface VideoPlayerProps {
   uri: string;
+  isPaused: boolean;
   onEnd: () => void;
   onError: () => void;
 }
@@ -23,7 +24,7 @@ export interface CollectionServices {
   mediaPicker: MediaPicker;
   shareSheet: ShareSheet;
   stillEncoder: StillEncoder;
-  /** Fills its parent and plays from mount. */
+  /** Fills its parent. It has no controls of its own. */
   VideoPlayer: ComponentType<VideoPlayerProps>;
   /** Open for as long as it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;

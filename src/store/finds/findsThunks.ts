@@ -6,6 +6,7 @@ import {
   removeAllRecords,
   serializeFind,
 } from '../../services/finds/findRecords';
+import type { NamedPosition } from '../../services/finds/lookUpLocation';
 import { withFindsLock } from '../../services/finds/withFindsLock';
 import { type FindDraft, writeFind } from '../../services/finds/writeFind';
 import type { AppThunk, RootState } from '../types';
@@ -51,6 +52,31 @@ export function saveFind(draft: FindDraft): AppThunk<Promise<void>> {
       const find = await writeFind(services, draft, selectFindById(getState(), draft.id));
       dispatch(findsWritten([find]));
     });
+}
+
+/** Fills the empty location fields of a find that was saved before `lookup` had resolved. */
+export function completeFindLocation(
+  findId: string,
+  lookup: Promise<NamedPosition | null>,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, services) => {
+    const result = await lookup;
+    await withFindsLock(services.storage, async () => {
+      const find = selectFindById(getState(), findId);
+      if (result === null || find === undefined) {
+        return;
+      }
+      const draft = {
+        ...find,
+        lat: find.lat ?? result.position.lat,
+        lng: find.lng ?? result.position.lng,
+        placeName: find.placeName ?? result.placeName,
+      };
+      if (draft.lat !== find.lat || draft.placeName !== find.placeName) {
+        dispatch(findsWritten([await writeFind(services, draft, find)]));
+      }
+    });
+  };
 }
 
 /**

@@ -1,0 +1,51 @@
+import { useDialogs } from '../../components/modals';
+import { type PermissionExplanation, usePermissionRequest } from '../../hooks/usePermissionRequest';
+import { useServices } from '../../hooks/useServices';
+import type { CapturedMedia } from '../../models/CapturedMedia';
+
+const MENUS = {
+  photo: { title: 'Add photo', camera: { title: 'Take a photo', icon: 'camera-outline' } },
+  video: { title: 'Add video', camera: { title: 'Record a video', icon: 'video-outline' } },
+} as const;
+
+const CAMERA_EXPLANATION: PermissionExplanation = {
+  icon: 'camera-outline',
+  title: 'Use the camera?',
+  message: 'Toothline uses the camera to take photos and videos of your find.',
+  deniedMessage: 'The camera is off for Toothline. Allow it in Settings to take photos and videos.',
+};
+
+const MICROPHONE_EXPLANATION: PermissionExplanation = {
+  icon: 'microphone-outline',
+  title: 'Record sound too?',
+  message: 'Toothline uses the microphone only while you record a video.',
+};
+
+type RequestMedia = (type: CapturedMedia['type'], maxCount: number) => Promise<CapturedMedia[]>;
+
+/** Returns a function that offers the camera or the library. Cancelling resolves no media. */
+export function useMediaRequest(): RequestMedia {
+  const { mediaPicker } = useServices();
+  const { chooseOption } = useDialogs();
+  const requestPermission = usePermissionRequest();
+
+  return async (type, maxCount) => {
+    const source = await chooseOption<'camera' | 'library'>({
+      title: MENUS[type].title,
+      options: [
+        { value: 'camera', ...MENUS[type].camera },
+        { value: 'library', title: 'Choose from library', icon: 'image-multiple-outline' },
+      ],
+    });
+    if (source === 'library') {
+      return mediaPicker.pickFromLibrary(type, maxCount);
+    }
+    if (source === null || (await requestPermission('camera', CAMERA_EXPLANATION)) !== 'granted') {
+      return [];
+    }
+    if (type === 'video') {
+      await requestPermission('microphone', MICROPHONE_EXPLANATION);
+    }
+    return mediaPicker.captureMedia(type);
+  };
+}
