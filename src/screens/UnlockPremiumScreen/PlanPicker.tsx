@@ -1,0 +1,88 @@
+import { type ReactNode, useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { AppText, Button, Icon, Notice } from '../../components/common';
+import { getYearlySavingPercent } from '../../services/billing/getYearlySavingPercent';
+import { colors, radii, spacing } from '../../styles';
+import { PERIOD_TEXTS, PLAN_ROW_HEIGHT, PlanOption } from './PlanOption';
+import { usePlans } from './usePlans';
+import type { UnlockPremiumViewModel } from './useUnlockPremiumViewModel';
+
+/** The plans with their store prices, the Subscribe button and the renewal terms. */
+export function PlanPicker({ viewModel }: { viewModel: UnlockPremiumViewModel }): ReactNode {
+  const { store, storeMessage, isBusy, isPaymentPending } = viewModel;
+  const { plansState, loadPlans } = usePlans();
+  const [selectedProductId, setSelectedProductId] = useState<string | null>(null);
+  const notice = storeMessage && (
+    <Notice message={storeMessage.text} tone={storeMessage.isError ? 'error' : 'info'} />
+  );
+
+  if (plansState.status !== 'ready') {
+    const isLoading = plansState.status === 'loading';
+    return (
+      <>
+        <View style={styles.placeholder}>
+          {isLoading ? (
+            <ActivityIndicator color={colors.primary} />
+          ) : (
+            <Icon name="cloud-off-outline" color="textSecondary" />
+          )}
+          <AppText aria-live="polite" variant="detail" color="textSecondary" isCentered>
+            {isLoading
+              ? 'Getting prices from the store…'
+              : "Couldn't get prices from the store. Check your connection."}
+          </AppText>
+        </View>
+        {notice}
+        <Button
+          label={isLoading ? 'Subscribe' : 'Retry'}
+          icon={isLoading ? undefined : 'refresh'}
+          isDisabled={isLoading}
+          onPress={loadPlans}
+        />
+      </>
+    );
+  }
+
+  const { plans } = plansState;
+  const selectedPlan = plans.find(plan => plan.productId === selectedProductId) ?? plans[0];
+  const isPurchasing = store.activeRequest === 'purchase';
+  return (
+    <>
+      <View role="radiogroup" aria-label="Plans" style={styles.plans}>
+        {plans.map(plan => (
+          <PlanOption
+            key={plan.productId}
+            plan={plan}
+            savingPercent={plan.period === 'yearly' ? getYearlySavingPercent(plans) : null}
+            isSelected={plan === selectedPlan}
+            isDisabled={isPurchasing}
+            onSelect={() => setSelectedProductId(plan.productId)}
+          />
+        ))}
+      </View>
+      {notice}
+      <Button
+        label="Subscribe"
+        isLoading={isPurchasing}
+        isDisabled={isBusy || isPaymentPending}
+        onPress={() => store.purchase(selectedPlan.productId)}
+      />
+      <AppText variant="caption" color="textSecondary" isCentered>
+        {`Renews at ${selectedPlan.displayPrice} every ${PERIOD_TEXTS[selectedPlan.period].unit} until you cancel in the store, at least 24 hours before the next renewal.`}
+      </AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  plans: { gap: spacing.sm },
+  placeholder: {
+    minHeight: 2 * PLAN_ROW_HEIGHT + spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+});
