@@ -1,7 +1,7 @@
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePremiumStatus } from '../../hooks/usePremiumStatus';
 import { FAVOURITE_LIMITS } from '../../services/entitlement/entitlementRules';
-import { formatRange } from '../../services/scan/scanText';
+import { getRangeLabel } from '../../services/scan/scanText';
 import { useAppSelector } from '../../store/hooks';
 import { selectUnits } from '../../store/settings/settingsSlice';
 
@@ -16,7 +16,7 @@ export function useSubscriptionStatus(): SubscriptionStatus {
   const { formatDate, formatTime } = useFormatter();
   const { isPremium, adUnlockEndMs } = usePremiumStatus();
   const expiresAt = useAppSelector(state => state.entitlement.expiresAt);
-  const range = formatRange(isPremium ? 'premium' : 'basic', useAppSelector(selectUnits));
+  const range = getRangeLabel(isPremium ? 'premium' : 'basic', useAppSelector(selectUnits));
 
   if (!isPremium) {
     return {

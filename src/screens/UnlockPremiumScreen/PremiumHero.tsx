@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, Icon, ScanRings, SeaGradient, ToothMark } from '../../components/common';
 import { FAVOURITE_LIMITS } from '../../services/entitlement/entitlementRules';
-import { formatRange } from '../../services/scan/scanText';
+import { getRangeLabel } from '../../services/scan/scanText';
 import { useAppSelector } from '../../store/hooks';
 import { selectUnits } from '../../store/settings/settingsSlice';
 import { spacing } from '../../styles';
@@ -21,7 +21,7 @@ export function PremiumHero({ title, subtitle, isCelebrating }: PremiumHeroProps
   const units = useAppSelector(selectUnits);
   const { height } = useWindowDimensions();
   const benefits = [
-    `Wide range, up to ${formatRange('premium', units)}`,
+    `Wide range, up to ${getRangeLabel('premium', units)}`,
     'No time limit',
     `${FAVOURITE_LIMITS.subscriber} favourite beaches`,
   ];
