@@ -1,3 +1,5 @@
+import { MemoryReminderScheduler } from '../../dev/reminders/MemoryReminderScheduler';
+
 export function createFakeReminderServices() {
-  return {};
+  return { reminderScheduler: new MemoryReminderScheduler() };
 }

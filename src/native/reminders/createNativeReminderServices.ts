@@ -1,5 +1,6 @@
 import type { ReminderServices } from '../../services/reminders/ReminderServices';
+import { createNativeReminderScheduler } from './createNativeReminderScheduler';
 
 export function createNativeReminderServices(): ReminderServices {
-  return {};
+  return { reminderScheduler: createNativeReminderScheduler() };
 }

@@ -1,1 +1,5 @@
-export type ReminderServices = object;
+import type { ReminderScheduler } from './ReminderScheduler';
+
+export interface ReminderServices {
+  reminderScheduler: ReminderScheduler;
+}

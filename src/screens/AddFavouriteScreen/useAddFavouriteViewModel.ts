@@ -1,0 +1,121 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useFormik } from 'formik';
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { showToast } from '../../components/common';
+import { useDialogs } from '../../components/modals';
+import { useServices } from '../../hooks/useServices';
+import { MAX_LABEL_LENGTH } from '../../models/FavouriteLocation';
+import type { RootScreenProps } from '../../navigation/routes';
+import { selectFavourites } from '../../store/favourites/favouritesSlice';
+import { saveFavourite } from '../../store/favourites/favouritesThunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import {
+  createForm,
+  type FavouriteForm,
+  type PlaceChoice,
+  readFormTexts,
+  validateForm,
+} from './favouriteForm';
+import { useHasTideData } from './useHasTideData';
+import { type PlaceSearch, usePlaceSearch } from './usePlaceSearch';
+
+export interface AddFavouriteViewModel {
+  isEditing: boolean;
+  isChoosingPlace: boolean;
+  hasStreetField: boolean;
+  hasTideData: boolean;
+  search: PlaceSearch;
+  form: ReturnType<typeof useFormik<FavouriteForm>>;
+  choosePlace(choice: PlaceChoice): void;
+  setIsChoosingPlace(isChoosingPlace: boolean): void;
+}
+
+export function useAddFavouriteViewModel({
+  navigation,
+  route,
+}: RootScreenProps<'AddFavourite'>): AddFavouriteViewModel {
+  const { crashReporter } = useServices();
+  const { confirmAction } = useDialogs();
+  const dispatch = useAppDispatch();
+  const favourite = useAppSelector(selectFavourites).find(
+    ({ id }) => id === route.params?.favouriteId,
+  );
+  const isEditing = favourite !== undefined;
+  const search = usePlaceSearch();
+  const [isChoosingPlace, setIsChoosingPlace] = useState(!isEditing);
+  const [lastChoice, setLastChoice] = useState<PlaceChoice | null>(null);
+  const [isSaved, setIsSaved] = useState(false);
+
+  async function submitForm(values: FavouriteForm): Promise<void> {
+    if (values.pin === null) {
+      return;
+    }
+    try {
+      const draft = { ...readFormTexts(values), ...values.pin };
+      const outcome = await dispatch(saveFavourite(draft, favourite?.id));
+      if (outcome === 'overLimit') {
+        navigation.navigate('UnlockPremium', { reason: 'favourites' });
+      }
+      // `useHasTideData` explains the outcome "noStation".
+      setIsSaved(outcome === 'saved');
+    } catch (error) {
+      crashReporter.recordError(error);
+      showToast("Couldn't look up the tides for this place. Try again.", 'danger');
+    }
+  }
+
+  const form = useFormik({
+    initialValues: createForm(favourite),
+    validate: validateForm,
+    onSubmit: submitForm,
+  });
+
+  const hasUnsavedInput = form.dirty || (!isEditing && search.query.trim() !== '');
+  usePreventRemove(hasUnsavedInput && !isSaved, async ({ data }) => {
+    const isConfirmed = await confirmAction({
+      icon: 'delete-outline',
+      title: isEditing ? 'Discard your changes?' : 'Discard this favourite?',
+      message: "What you've entered won't be saved.",
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  // The screen closes in an effect, after the render that lifts the guard above.
+  useEffect(() => {
+    if (isSaved) {
+      navigation.goBack();
+    }
+  }, [isSaved, navigation]);
+
+  function choosePlace(choice: PlaceChoice): void {
+    const suggestLabel = (place: PlaceChoice | null): string =>
+      place?.placeName.slice(0, MAX_LABEL_LENGTH) ?? '';
+    const isLabelSuggested = ['', suggestLabel(lastChoice)].includes(form.values.label);
+    form.setValues({
+      label: isLabelSuggested ? suggestLabel(choice) : form.values.label,
+      street: choice.isCurrentLocation ? form.values.street : '',
+      address: choice.address,
+      pin: { lat: choice.lat, lng: choice.lng },
+    });
+    setLastChoice(choice);
+    setIsChoosingPlace(false);
+    Keyboard.dismiss();
+  }
+
+  return {
+    isEditing,
+    isChoosingPlace,
+    hasStreetField: lastChoice?.isCurrentLocation ?? false,
+    hasTideData: useHasTideData(form.values.pin),
+    search,
+    form,
+    choosePlace,
+    setIsChoosingPlace,
+  };
+}
