@@ -8,7 +8,7 @@ export interface XmlElement {
   children: Record<string, XmlElement[] | undefined>;
 }
 
-export interface LinkedLibrary {
+interface LinkedLibrary {
   name: string;
   platforms: { android: { sourceDir: string }; ios: { podspecPath: string } };
 }
