@@ -13,7 +13,7 @@ from .export import export_detector
 from .mining import load_networks
 from .networks.detector import Calibration, Detector
 from .train_proposer import train_proposer
-from .train_verifier import train_verifier
+from .train_classifiers import train_classifiers
 from .workspace import Workspace, limit_threads
 
 MODEL_PATH = Path(__file__).parents[2] / "assets/models/tooth-detector.onnx"
@@ -27,12 +27,12 @@ def parse_arguments() -> argparse.Namespace:
         "--work-directory",
         type=Path,
         required=True,
-        help="for caches and checkpoints; a later run keeps the proposer and resumes the verifier",
+        help="for caches and checkpoints; a later run keeps the proposer and resumes the rest",
     )
     parser.add_argument("--output", type=Path, default=MODEL_PATH, help="the ONNX file to write")
     parser.add_argument("--seed", type=int, default=1)
     parser.add_argument("--proposer-steps", type=int, default=15_000)
-    parser.add_argument("--verifier-rounds", type=int, default=500)
+    parser.add_argument("--classifier-rounds", type=int, default=500)
     parser.add_argument("--threads", type=int, default=2, help="of the training process")
     parser.add_argument("--workers", type=int, default=2, help="processes that compose scenes")
     arguments = parser.parse_args()
@@ -43,7 +43,7 @@ def parse_arguments() -> argparse.Namespace:
 
 
 def main() -> None:
-    """Train both stages, calibrate them and write the model."""
+    """Train the networks, calibrate them and write the model."""
     arguments = parse_arguments()
     logging.basicConfig(level=logging.INFO, format="%(asctime)s %(message)s")
     arguments.work_directory.mkdir(parents=True, exist_ok=True)
@@ -57,8 +57,8 @@ def main() -> None:
     with ProcessPoolExecutor(arguments.workers, context, limit_threads) as executor:
         if not workspace.get_checkpoint_path("proposer").exists():
             train_proposer(workspace, executor, arguments.proposer_steps)
-        if arguments.verifier_rounds > 0:
-            train_verifier(workspace, executor, arguments.verifier_rounds)
+        if arguments.classifier_rounds > 0:
+            train_classifiers(workspace, executor, arguments.classifier_rounds)
 
     detector = Detector(*load_networks(workspace), Calibration())
     calibrate_detector(workspace, detector)

@@ -1,4 +1,4 @@
-"""Collects the verifier's examples: stage 1's candidates on fresh scenes, hard ones first."""
+"""Collects the classifiers' examples: stage 1's candidates on fresh scenes, hard ones first."""
 
 from dataclasses import dataclass
 
@@ -10,10 +10,11 @@ from .networks.candidates import (
     compute_crop_sides,
     compute_ious,
     crop_candidates,
+    crop_thumbnails,
     propose_candidates,
 )
+from .networks.classifiers import CROP_PX, Classifiers
 from .networks.proposer import Proposer
-from .networks.verifier import CROP_PX, Verifier, fuse_verifier
 from .synthesis.scenes import Scene, compose_empty_scene, compose_scene
 from .workspace import Workspace
 
@@ -23,7 +24,8 @@ SCENES_PER_SHARD = 150
 EMPTY_SCENE_PERIOD = 3
 MIN_POSITIVE_IOU = 0.4
 MAX_NEGATIVE_IOU = 0.25
-EASY_NEGATIVE_PROBABILITY = 0.15
+MIN_PROPOSAL_LOGIT = -2.5
+EASY_NEGATIVE_PROBABILITY = 0.05
 
 
 @dataclass(frozen=True)
@@ -31,17 +33,19 @@ class Examples:
     """Rows of uint8 NHWC patches, with their targets and the verifier's latest errors."""
 
     patches: Tensor
-    # The label, then the edges as `Verifier` predicts them.
+    # The label, then the edges as `CropClassifier` predicts them.
     targets: Tensor
     errors: Tensor
 
 
-def load_networks(workspace: Workspace) -> tuple[Proposer, Verifier]:
-    """Return both networks from their latest checkpoints, ready for inference."""
-    proposer, verifier = Proposer(), Verifier()
+def load_networks(workspace: Workspace) -> tuple[Proposer, Classifiers]:
+    """Return the networks from their latest checkpoints, ready for inference."""
+    proposer, classifiers = Proposer(), Classifiers()
     proposer.load_state_dict(workspace.load_checkpoint("proposer"))
-    verifier.load_state_dict(workspace.load_checkpoint("verifier"))
-    return proposer.eval(), fuse_verifier(verifier)
+    classifiers.load_state_dict(workspace.load_checkpoint("classifiers"))
+    classifiers.screener.fuse_layers()
+    classifiers.verifier.fuse_layers()
+    return proposer.eval(), classifiers.eval()
 
 
 def label_candidates(scene: Scene, boxes: Tensor) -> tuple[Tensor, Tensor]:
@@ -57,31 +61,28 @@ def label_candidates(scene: Scene, boxes: Tensor) -> tuple[Tensor, Tensor]:
     return targets, is_positive | (ious < MAX_NEGATIVE_IOU)
 
 
-def mine_scene(proposer: Proposer, verifier: Verifier, scene: Scene) -> Examples:
+def mine_scene(proposer: Proposer, classifiers: Classifiers, scene: Scene) -> Examples:
     """Return the teeth of `scene`, its hard negatives and a sample of its easy negatives."""
     pyramid = build_pyramid(torch.from_numpy(scene.pixels)[None])
-    _, boxes = propose_candidates(proposer, pyramid, -3.2, 20 + 2 * len(scene.boxes))
+    _, boxes = propose_candidates(proposer, pyramid, MIN_PROPOSAL_LOGIT, 48 + 2 * len(scene.boxes))
     targets, is_labelled = label_candidates(scene, boxes)
-    patches = crop_candidates(pyramid, boxes, PATCH_PX).contiguous(
-        memory_format=torch.channels_last
-    )
-    logits, _ = verifier(patches[:, :, MAX_SHIFT_PX:-MAX_SHIFT_PX, MAX_SHIFT_PX:-MAX_SHIFT_PX])
+    logits, _ = classifiers.screener(crop_thumbnails(pyramid, boxes))
     errors = (logits.sigmoid() - targets[:, 0]).abs()
-    probability = EASY_NEGATIVE_PROBABILITY + 0.4 * targets[:, 0] + 8 * errors
+    probability = EASY_NEGATIVE_PROBABILITY + targets[:, 0] + (4 * errors) ** 2
     is_kept = is_labelled & (torch.rand(len(boxes)) < probability)
-    kept_patches = patches[is_kept].permute(0, 2, 3, 1).round().to(torch.uint8)
-    return Examples(kept_patches, targets[is_kept], errors[is_kept])
+    patches = crop_candidates(pyramid, boxes[is_kept], PATCH_PX).permute(0, 2, 3, 1)
+    return Examples(patches.round().to(torch.uint8), targets[is_kept], errors[is_kept])
 
 
 def mine_shard(workspace: Workspace, shard_index: int) -> None:
     """Mine fresh training scenes with the latest checkpoints, and write the shard's file."""
     rng, library = workspace.create_rng("mining", shard_index), workspace.load_library("train")
     torch.manual_seed(int(rng.integers(2**31)))
-    proposer, verifier = load_networks(workspace)
+    proposer, classifiers = load_networks(workspace)
     with torch.inference_mode():
         parts = []
         for index in range(SCENES_PER_SHARD):
             compose = compose_scene if index % EMPTY_SCENE_PERIOD else compose_empty_scene
-            parts.append(mine_scene(proposer, verifier, compose(rng, library)))
+            parts.append(mine_scene(proposer, classifiers, compose(rng, library)))
         fields = {name: torch.cat([vars(part)[name] for part in parts]) for name in vars(parts[0])}
     workspace.save_checkpoint(f"shard-{shard_index:06d}", fields)

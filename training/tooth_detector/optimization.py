@@ -1,4 +1,4 @@
-"""The optimiser that both networks train with."""
+"""The optimiser that every network trains with."""
 
 import torch
 from torch import Tensor, nn
@@ -33,7 +33,7 @@ class Optimizer:
         self.momenta = {
             parameter: torch.zeros_like(parameter)
             for name, parameter in network.named_parameters()
-            if parameter.ndim >= 4 and not name.startswith("head")
+            if parameter.ndim >= 4 and "head" not in name
         }
         self.network = network
         others = [parameter for parameter in network.parameters() if parameter not in self.momenta]

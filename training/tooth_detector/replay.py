@@ -4,12 +4,13 @@ import torch
 from torch import Tensor
 
 from .mining import MAX_SHIFT_PX, PATCH_PX, Examples
-from .networks.verifier import CROP_PX
+from .networks.classifiers import CROP_PX
 
 CAPACITY = 300_000
-BASE_PRIORITY = 0.05
-# The cap keeps ambiguous examples, which stay wrong, from filling the batches.
-MAX_PRIORITY = 0.35
+BASE_PRIORITY = 0.03
+# The caps keep ambiguous examples, which stay wrong, from filling the batches.
+MAX_TOOTH_PRIORITY = 0.25
+MAX_NEGATIVE_PRIORITY = 0.5
 
 
 class ReplayBuffer:
@@ -32,7 +33,10 @@ class ReplayBuffer:
 
     def sample_indices(self, batch_count: int, batch_size: int) -> Tensor:
         """Return `batch_count` rows of example indices."""
-        priorities = (self.errors[: self.added_count] + BASE_PRIORITY).clamp(max=MAX_PRIORITY)
+        priorities = torch.minimum(
+            self.errors + BASE_PRIORITY,
+            torch.where(self.targets[:, 0] > 0, MAX_TOOTH_PRIORITY, MAX_NEGATIVE_PRIORITY),
+        )[: self.added_count]
         indices = torch.multinomial(priorities, batch_count * batch_size, replacement=True)
         return indices.view(batch_count, batch_size)
 

@@ -8,12 +8,14 @@ import torch
 from torch import Tensor
 from torch.nn import functional
 
+from .classifiers import CROP_CONTEXT, CROP_PX, THUMBNAIL_PX
 from .proposer import Proposer, decode_level
-from .verifier import CROP_CONTEXT, CROP_PX
 
 PYRAMID_LEVEL_COUNT = 6
-MAX_PEAK_COUNT = 96
+MAX_PEAK_COUNT = 128
 DUPLICATE_IOU = 0.45
+# A coarser level has a quarter of the cells but is as likely to hold a tooth.
+LEVEL_LOGIT_BONUS = 0.4
 # A crop is sampled from the level where its side is below this, so that it does not alias.
 MAX_CROP_SOURCE_PX = 72
 
@@ -48,11 +50,11 @@ def propose_candidates(
     proposer: Proposer, pyramid: list[Tensor], min_logit: float, max_count: int
 ) -> tuple[Tensor, Tensor]:
     """Return the logits and boxes of 1 to `max_count` distinct peaks, best first."""
-    # One constant candidate keeps every later tensor non-empty; the verifier judges it as usual.
+    # One constant candidate keeps every later tensor non-empty; it is classified as usual.
     all_logits, all_boxes = [torch.tensor([min_logit + 1e-3])], [torch.full((1, 4), 24.0)]
     for level, image in enumerate(pyramid[1:], start=1):
         level_logits, level_boxes = decode_level(proposer(image))
-        all_logits.append(level_logits)
+        all_logits.append(level_logits + LEVEL_LOGIT_BONUS * min(level - 1, 2))
         all_boxes.append(level_boxes * 2**level)
     indices = select_best(torch.cat(all_logits), min_logit, MAX_PEAK_COUNT)
     logits, boxes = torch.cat(all_logits)[indices], torch.cat(all_boxes)[indices]
@@ -78,9 +80,11 @@ def build_grid_basis(output_px: int) -> Tensor:
     return torch.from_numpy(basis.reshape(4, -1))
 
 
-def crop_candidates(pyramid: list[Tensor], boxes: Tensor, output_px: int = CROP_PX) -> Tensor:
-    """Return one crop per box. An `output_px` above `CROP_PX` adds a margin at the same scale."""
-    sides = compute_crop_sides(boxes)
+def crop_candidates(
+    pyramid: list[Tensor], boxes: Tensor, output_px: int = CROP_PX, stride: int = 1
+) -> Tensor:
+    """Return `output_px` samples a side around each box, `stride` crop pixels apart."""
+    sides = compute_crop_sides(boxes) * stride
     thresholds = MAX_CROP_SOURCE_PX * 2.0 ** torch.arange(PYRAMID_LEVEL_COUNT - 2)
     levels = (sides > thresholds).long().sum(dim=1)
     basis = build_grid_basis(output_px)
@@ -97,8 +101,13 @@ def crop_candidates(pyramid: list[Tensor], boxes: Tensor, output_px: int = CROP_
     return stacked.reshape(-1, 3, output_px, output_px)
 
 
+def crop_thumbnails(pyramid: list[Tensor], boxes: Tensor) -> Tensor:
+    """Return the screener's input for each box."""
+    return crop_candidates(pyramid, boxes, THUMBNAIL_PX, stride=2)
+
+
 def refine_boxes(boxes: Tensor, edges: Tensor) -> Tensor:
-    """Apply the verifier's `edges` to the `boxes` that its crops were cut around."""
+    """Apply a classifier's `edges` to the `boxes` that its crops were cut around."""
     distances = edges * compute_crop_sides(boxes)
     before, after = distances[:, [1, 0]], distances[:, [3, 2]]
     return torch.cat([boxes[:, :2] + (after - before) / 2, (before + after).clamp(min=2)], dim=1)

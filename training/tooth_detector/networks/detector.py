@@ -8,17 +8,18 @@ from torch import Tensor, nn
 from .candidates import (
     build_pyramid,
     crop_candidates,
+    crop_thumbnails,
     propose_candidates,
     refine_boxes,
     select_best,
 )
+from .classifiers import Classifiers
 from .proposer import Proposer
-from .verifier import Verifier
 
-MIN_PROPOSAL_LOGIT = -2.5
-MAX_CANDIDATE_COUNT = 32
-MIN_SECOND_PASS_LOGIT = -1.5
-OUTPUT_ROW_COUNT = 16
+# Each stage passes on at most this many candidates above this logit, which bounds a frame's time.
+MIN_PROPOSAL_LOGIT, MAX_PROPOSAL_COUNT = -1.9, 96
+MIN_SCREENER_LOGIT, OUTPUT_ROW_COUNT = -2.0, 16
+MIN_VERIFIER_LOGIT = -1.2
 
 
 @dataclass(frozen=True)
@@ -30,24 +31,35 @@ class Calibration:
     offset: float = 0.0
 
 
-class Detector(nn.Module):
-    """Proposes candidates, verifies them, then verifies the best again, refined and mirrored."""
+def select_survivors(logits: Tensor, min_logit: float) -> Tensor:
+    """Return the indices of the best logits above `min_logit`, and always that of the highest."""
+    ranks = logits + 100 * (logits >= logits.max()).float()
+    return select_best(ranks, min_logit, OUTPUT_ROW_COUNT)
 
-    def __init__(self, proposer: Proposer, verifier: Verifier, calibration: Calibration) -> None:
+
+class Detector(nn.Module):
+    """Proposes candidates, screens them, and verifies the best twice, the second time mirrored."""
+
+    def __init__(
+        self, proposer: Proposer, classifiers: Classifiers, calibration: Calibration
+    ) -> None:
         """Join the trained networks."""
         super().__init__()
-        self.proposer, self.verifier, self.calibration = proposer, verifier, calibration
+        self.proposer, self.calibration = proposer, calibration
+        self.screener, self.verifier = classifiers.screener, classifiers.verifier
 
     def score_candidates(self, image: Tensor) -> tuple[Tensor, Tensor, Tensor]:
         """Return the proposer logits, verifier logits and centre-size boxes of the survivors."""
         pyramid = build_pyramid(image)
         proposal_logits, boxes = propose_candidates(
-            self.proposer, pyramid, MIN_PROPOSAL_LOGIT, MAX_CANDIDATE_COUNT
+            self.proposer, pyramid, MIN_PROPOSAL_LOGIT, MAX_PROPOSAL_COUNT
         )
+        screener_logits, edges = self.screener(crop_thumbnails(pyramid, boxes))
+        indices = select_survivors(screener_logits + proposal_logits + 1, MIN_SCREENER_LOGIT)
+        proposal_logits, boxes = proposal_logits[indices], refine_boxes(boxes, edges)[indices]
+
         first_logits, edges = self.verifier(crop_candidates(pyramid, boxes))
-        # The best candidate always survives, so that no tensor is empty.
-        ranks = first_logits + 100 * (first_logits >= first_logits.max()).float()
-        indices = select_best(ranks, MIN_SECOND_PASS_LOGIT, OUTPUT_ROW_COUNT)
+        indices = select_survivors(first_logits, MIN_VERIFIER_LOGIT)
         boxes = refine_boxes(boxes, edges)[indices]
         second_logits, edges = self.verifier(crop_candidates(pyramid, boxes).transpose(2, 3))
         boxes = (boxes + refine_boxes(boxes, edges[:, [1, 0, 3, 2]])) / 2

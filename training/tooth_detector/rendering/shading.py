@@ -46,7 +46,8 @@ def sample_fossil_color(rng: Rng, black_probability: float = 0.4) -> Floats:
 
 def round_corners(mask: Floats, sigma: float) -> Floats:
     """Erode the corners of `mask` as surf does, leaving an antialiased edge."""
-    return np.clip((blur_image(mask, sigma) - 0.5) * 2.5 * max(sigma, 0.8) + 0.5, 0, 1)
+    edge = (blur_image(mask, sigma) - 0.5) * 2.5 * max(sigma, 0.8) + 0.5
+    return np.asarray(np.clip(edge, 0, 1))
 
 
 def inflate_mask(mask: Floats, flatness: float = 0.0) -> Floats:

@@ -81,7 +81,9 @@ def build_tooth_surface(
     height += inflate_mask(mask * (1 - is_crown)) * rng.uniform(0, 0.45)
     height -= np.exp(-((shape.along / 0.03) ** 2)) * rng.uniform(0, 2)
     groove = np.exp(-((GRID_X / 0.03) ** 2)) * max(0.0, rng.uniform(-3, 3))
-    height += (1 - is_crown) * (pores * rng.uniform(0.15, 0.7) - groove) + 0.15 * stains
+    height += (1 - is_crown) * (
+        pores * rng.uniform(0.15, 0.7) - groove
+    ) + 0.8 * rng.random() ** 2 * stains
     root_gloss = rng.uniform(0.05, 0.5)
     gloss = root_gloss + is_crown * (1 - neck) * (rng.uniform(0.3, 1.1) - root_gloss)
     return Surface(mask, height, albedo, gloss)

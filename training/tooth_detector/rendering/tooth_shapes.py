@@ -65,8 +65,8 @@ def sample_tooth_shape(rng: Rng, taxon: Taxon) -> ToothShape:
     """Draw an upright tooth of `taxon` that fits the canvas."""
     crown_height, blade = rng.uniform(*taxon.crown_height), rng.uniform(*taxon.blade_width)
     thickness, drop = rng.uniform(*taxon.root_thickness), rng.uniform(*taxon.lobe_drop)
-    thickness *= rng.uniform(1, 1.5)
-    crown_height *= rng.uniform(0.8, 1)
+    thickness *= rng.uniform(1, 1.7)
+    crown_height *= rng.uniform(0.72, 1)
     extent = max(crown_height + thickness + drop, 2.5) * 0.56
     x = (GRID_X + 0.014 * generate_noise(rng, CANVAS_SHAPE, 35)) * extent
     y = (GRID_Y + 0.014 * generate_noise(rng, CANVAS_SHAPE, 35)) * extent

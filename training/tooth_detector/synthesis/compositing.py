@@ -60,8 +60,8 @@ def recolor_sprite(rng: Rng, sprite: Floats, recolor_probability: float) -> Floa
         return sprite
     luminance = sprite[..., 1] + 4
     mean = float((luminance * sprite[..., 3]).sum() / (sprite[..., 3].sum() + 1)) + 1
-    color = sample_fossil_color(rng, black_probability=0.68)
-    gamma = rng.uniform(0.6, 1.9) if color[1] < 65 else rng.uniform(0.3, 0.9)
+    color = sample_fossil_color(rng, black_probability=0.62)
+    gamma = rng.uniform(0.6, 1.9) if color[1] < 65 else rng.uniform(0.45, 1.2)
     sprite[..., :3] = ((luminance / mean) ** gamma)[..., None] * color
     return sprite
 

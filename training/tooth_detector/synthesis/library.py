@@ -11,7 +11,13 @@ from ..arrays import Pixels, Rng, scale_pixels
 from ..rendering.grounds import render_ground
 from ..rendering.lookalikes import render_lookalike
 from ..rendering.teeth import render_tooth
-from .variants import center_on_canvas, cut_fragment, reshade_distractor, vary_cutout
+from .variants import (
+    center_on_canvas,
+    cut_fragment,
+    reshade_distractor,
+    vary_cutout,
+    weather_sprite,
+)
 
 type Split = Literal["train", "holdout"]
 # Copies of one RGBA image, each half the size of the previous one.
@@ -21,6 +27,7 @@ HOLDOUT_PERIOD = 12
 # Neighbouring files often show the two faces of one specimen, so they are held out in runs.
 HOLDOUT_RUN_LENGTH = 4
 GROUND_PX = 384
+VARIANTS_PER_TOOTH = 14
 
 
 @dataclass(frozen=True)
@@ -58,9 +65,19 @@ def build_mipmap(sprite: Pixels) -> Mipmap:
     return [sprite, scale_pixels(sprite, 0.5), scale_pixels(sprite, 0.25)]
 
 
-def build_mipmaps(sprites: list[Pixels]) -> list[Mipmap]:
-    """Return a mipmap for each sprite that is not degenerate."""
-    return [build_mipmap(sprite) for sprite in sprites if min(sprite.shape[:2]) >= 8]
+def build_mipmaps(
+    rng: Rng, sprites: list[Pixels], stones: list[Pixels], weathering_probability: float
+) -> list[Mipmap]:
+    """Return a mipmap for each sprite that is not degenerate, weathering some with `stones`."""
+    return [
+        build_mipmap(
+            weather_sprite(rng, sprite, stones[rng.integers(len(stones))])
+            if rng.random() < weathering_probability
+            else sprite
+        )
+        for sprite in sprites
+        if min(sprite.shape[:2]) >= 8
+    ]
 
 
 def build_library(rng: Rng, image_directory: Path, split: Split) -> Library:
@@ -75,18 +92,20 @@ def build_library(rng: Rng, image_directory: Path, split: Split) -> Library:
     }
     tooth_canvases = [center_on_canvas(tooth) for tooth in teeth]
     distractor_canvases = [center_on_canvas(distractor) for distractor in distractors]
-    rendered_count = 10 * len(teeth)
+    stones = [distractor for distractor in distractors if distractor[..., 3].mean() > 175]
+    rendered_count = VARIANTS_PER_TOOTH * len(teeth)
+    photo_teeth = [vary_cutout(rng, canvas) for canvas in tooth_canvases * VARIANTS_PER_TOOTH]
+    rendered_teeth = [render_tooth(rng) for _ in range(rendered_count)]
+    photo_distractors = [vary_cutout(rng, canvas) for canvas in distractor_canvases * 4]
+    photo_distractors += [cut_fragment(rng, photo) for photo in distractors * 4]
+    photo_distractors += [cut_fragment(rng, photo) for photo in backgrounds.values()]
+    rendered_distractors = [render_lookalike(rng) for _ in range(rendered_count)]
+    rendered_distractors += [reshade_distractor(rng, canvas) for canvas in distractor_canvases]
     return Library(
-        photo_teeth=build_mipmaps([vary_cutout(rng, canvas) for canvas in tooth_canvases * 10]),
-        rendered_teeth=build_mipmaps([render_tooth(rng) for _ in range(rendered_count)]),
-        photo_distractors=build_mipmaps(
-            [vary_cutout(rng, canvas) for canvas in distractor_canvases * 3]
-            + [cut_fragment(rng, photo) for photo in distractors * 3 + list(backgrounds.values())]
-        ),
-        rendered_distractors=build_mipmaps(
-            [render_lookalike(rng) for _ in range(rendered_count)]
-            + [reshade_distractor(rng, canvas) for canvas in distractor_canvases]
-        ),
+        photo_teeth=build_mipmaps(rng, photo_teeth, stones, 0.15),
+        rendered_teeth=build_mipmaps(rng, rendered_teeth, stones, 0.5),
+        photo_distractors=build_mipmaps(rng, photo_distractors, stones, 0.05),
+        rendered_distractors=build_mipmaps(rng, rendered_distractors, stones, 0.25),
         photo_backgrounds=list(backgrounds.values()),
         palm_backgrounds=[image for name, image in backgrounds.items() if name.startswith("palm")],
         rendered_backgrounds=[render_ground(rng, GROUND_PX) for _ in range(len(backgrounds))],

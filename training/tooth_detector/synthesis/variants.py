@@ -53,26 +53,40 @@ def vary_cutout(rng: Rng, canvas: Floats) -> Pixels:
     """Return a deformed, worn, stained or relit copy of a tooth or a distractor."""
     canvas = deform_canvas(rng, canvas)
     color, mask = canvas[..., :3], canvas[..., 3] / 255
-    if rng.random() < 0.3:
-        is_chipped = GRID_X * rng.choice([-1, 1]) + GRID_Y * 0.4 > rng.uniform(0.55, 1.3)
-        worn_mask = np.minimum(mask, round_corners(mask * ~is_chipped, rng.uniform(1.5, 6)))
-        mask = worn_mask if worn_mask.sum() > 0.75 * mask.sum() else mask
+    if rng.random() < 0.4:
+        is_chipped = np.abs(GRID_X + rng.normal(0, 0.2)) + GRID_Y * 0.4 > rng.uniform(0.6, 1.3)
+        worn_mask = np.minimum(mask, round_corners(mask * ~is_chipped, rng.uniform(1.5, 7)))
+        mask = worn_mask if worn_mask.sum() > 0.7 * mask.sum() else mask
     if rng.random() < 0.3:
         stains = generate_noise(rng, CANVAS_SHAPE, rng.uniform(15, 70))[..., None]
         color = color * np.exp(stains * (0.2 + rng.normal(0, 0.05, 3)))
-    if rng.random() < 0.35:
+    if rng.random() < 0.45:
         height = inflate_mask(mask, rng.uniform(0, 0.5)) * rng.uniform(0.4, 0.9)
         height += blur_image(color[..., 1], 1.5) * 0.03
         color = shade_surface(rng, Surface(mask, height, color, rng.uniform(0, 0.9)))
     return crop_sprite(color, mask)
 
 
+def resize_middle(photo: Pixels, width: int, height: int) -> Floats:
+    """Return the RGB middle of `photo`, which in a cut-out is all object, at the given size."""
+    top, left = photo.shape[0] // 4, photo.shape[1] // 4
+    middle = photo[top : 3 * top + 1, left : 3 * left + 1, :3]
+    return np.asarray(cv2.resize(middle, (width, height)), np.float32)
+
+
+def weather_sprite(rng: Rng, sprite: Pixels, stone: Pixels) -> Pixels:
+    """Mottle `sprite` with the surface of a photographed `stone`, and blend in its colour."""
+    texture = resize_middle(stone, sprite.shape[1], sprite.shape[0]) + 10
+    stone_color = texture.mean(axis=(0, 1))
+    color = sprite[..., :3] * (texture / stone_color) ** rng.uniform(0.4, 1.1)
+    own_color = color[sprite[..., 3] > 0].mean(axis=0) + 5
+    color *= np.minimum(stone_color / own_color, 2.5) ** rng.uniform(0, 0.9)
+    return crop_sprite(color, sprite[..., 3] / 255)
+
+
 def cut_fragment(rng: Rng, photo: Pixels) -> Pixels:
     """Cut an angular fragment out of the middle of `photo`."""
-    height, width = photo.shape[:2]
-    middle = photo[height // 4 : 3 * height // 4 + 1, width // 4 : 3 * width // 4 + 1, :3]
-    texture = cv2.resize(middle, CANVAS_SHAPE, interpolation=cv2.INTER_LINEAR)
-    return crop_sprite(texture, draw_shard_outline(rng))
+    return crop_sprite(resize_middle(photo, CANVAS_PX, CANVAS_PX), draw_shard_outline(rng))
 
 
 def reshade_distractor(rng: Rng, canvas: Floats) -> Pixels:

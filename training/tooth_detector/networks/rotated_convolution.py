@@ -1,20 +1,13 @@
-"""Stage 2: classifies a scale-normalised crop and refines its box.
+"""A convolution that applies every filter at four right-angle rotations.
 
-Every filter is applied at four right-angle rotations (Cohen and Welling 2016), so one example
-teaches four orientations.
+One example then teaches four orientations (Cohen and Welling 2016).
 """
-
-import copy
 
 import torch
 from torch import Tensor, nn
 from torch.nn import functional
 from torch.nn.utils.fusion import fuse_conv_bn_weights
 
-# Odd sizes keep the strided convolutions symmetric under rotation.
-CROP_PX = 49
-# A crop's side, in units of the longer side of its candidate box.
-CROP_CONTEXT = 1.35
 ROTATION_COUNT = 4
 
 
@@ -60,45 +53,3 @@ class RotatedConvolution(nn.Module):
             weight, None, self.mean, self.variance, 1e-5, gain, bias
         )
         return fused
-
-
-class Verifier(nn.Module):
-    """Predicts a logit and the four box edges of the tooth at a crop's centre."""
-
-    def __init__(self) -> None:
-        """Create the layers. Their outputs are 23, 11, 11, 5, 5, 3 and 1 pixels wide."""
-        super().__init__()
-        self.layers = nn.ModuleList(
-            [
-                RotatedConvolution((3, 32), 5, stride=2),
-                RotatedConvolution((32, 64), 3, stride=2),
-                RotatedConvolution((64, 64), 3, padding=1),
-                RotatedConvolution((64, 96), 3, stride=2),
-                RotatedConvolution((96, 96), 3, padding=1),
-                RotatedConvolution((96, 128), 3),
-                RotatedConvolution((128, 192), 3),
-            ]
-        )
-        self.head = nn.Linear(192 // ROTATION_COUNT, 2)
-
-    def forward(self, crops: Tensor) -> tuple[Tensor, Tensor]:
-        """Map N x 3 x 49 x 49 values in 0..255 to N logits and N x 4 edges.
-
-        Edges are the distances from the crop's centre to the box's top, left, bottom and right,
-        as fractions of the crop's side.
-        """
-        # The logarithm, less its mean, ignores exposure and shows detail in black teeth.
-        features = (crops + 16).log()
-        features = features - features.mean(dim=(1, 2, 3), keepdim=True)
-        for index, layer in enumerate(self.layers):
-            is_residual = index in (2, 4)
-            features = (layer(features) + features if is_residual else layer(features)).relu()
-        outputs = self.head(features.reshape(-1, ROTATION_COUNT, self.head.in_features))
-        return outputs[:, :, 0].sum(dim=1) * 0.5, outputs[:, :, 1] * 0.1 + 0.33
-
-
-def fuse_verifier(verifier: Verifier) -> Verifier:
-    """Return a copy of `verifier` for inference, made of plain convolutions."""
-    fused: Verifier = copy.deepcopy(verifier).eval()
-    fused.layers = nn.ModuleList(layer.fuse_convolution() for layer in verifier.layers)
-    return fused
