@@ -6,7 +6,7 @@ import { purchasePlan, restoreSubscription } from '../store/entitlement/entitlem
 import { useAppDispatch } from '../store/hooks';
 import { useServices } from './useServices';
 
-type StoreRequestKind = 'purchase' | 'restore' | 'manage';
+export type StoreRequestKind = 'purchase' | 'restore' | 'manage';
 
 export interface StoreRequests {
   /** The request that shows a spinner. Others are ignored meanwhile. */
@@ -17,7 +17,9 @@ export interface StoreRequests {
 }
 
 /** Runs one store request at a time. After `timeout`, `onOutcome` also gets the late outcome. */
-export function useStoreRequests(onOutcome: (outcome: StoreOutcome) => void): StoreRequests {
+export function useStoreRequests(
+  onOutcome: (outcome: StoreOutcome, kind: StoreRequestKind) => void,
+): StoreRequests {
   const { billing } = useServices();
   const dispatch = useAppDispatch();
   const [activeRequest, setActiveRequest] = useState<StoreRequestKind | null>(null);
@@ -33,10 +35,13 @@ export function useStoreRequests(onOutcome: (outcome: StoreOutcome) => void): St
     }
     isBusy.current = true;
     setActiveRequest(kind);
-    await pTimeout(startRequest().catch(getFailureOutcome).then(onOutcome), {
+    const request = startRequest()
+      .catch(getFailureOutcome)
+      .then(outcome => onOutcome(outcome, kind));
+    await pTimeout(request, {
       milliseconds: STORE_TIMEOUT_MS,
       // The iOS subscription sheet answers only when it closes, which is no reason for a message.
-      fallback: () => kind !== 'manage' && onOutcome('timeout'),
+      fallback: () => kind !== 'manage' && onOutcome('timeout', kind),
     });
     isBusy.current = false;
     setActiveRequest(null);

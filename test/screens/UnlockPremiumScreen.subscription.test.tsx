@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { type FakeBilling, PURCHASE_DELAY_MS, SLOW_DELAY_MS } from '../../dev/billing/FakeBilling';
 import { createStoreServices, openPaywall, pressSubscribe } from '../helpers/premium';
-import { advanceTime, pressButton, pressControl, renderApp } from '../helpers/renderApp';
+import { advanceTime, openTab, pressButton, pressControl, renderApp } from '../helpers/renderApp';
+import { CASPERSEN, FOLLY_PIER, LONGYEARBYEN } from '../helpers/tides';
 
 const SUBSCRIBED_TEXT = 'Thank you, and happy hunting.';
 
@@ -150,4 +151,15 @@ test('Restore Purchases with nothing found says so', async () => {
   await pressButton('Restore Purchases');
 
   expect(screen.getByText(/Nothing to restore/)).toBeOnTheScreen();
+});
+
+test('a subscriber with 3 favourites is told to delete one, and is offered no plan', async () => {
+  const favourites = { items: [FOLLY_PIER, CASPERSEN, LONGYEARBYEN] };
+  await renderApp({ stored: { entitlement: { subscriptionActive: true }, favourites } });
+  await openTab('Tides');
+
+  await pressButton('Add Favourite');
+
+  expect(screen.getByText(/Delete one to add another beach/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Subscribe' })).toBeNull();
 });

@@ -37,6 +37,19 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'favourite-limit',
+    async run(phone, captureState) {
+      await Promise.all([phone.page.waitForEvent('load'), phone.runAction('loadSampleFavourites')]);
+      await phone.openTab('Tides');
+      await phone.pressButton('Add Favourite');
+      await phone.waitForText('Yearly');
+      await captureState('free');
+      await phone.pressButton('Subscribe');
+      await scrollToText(phone, 'using all 3');
+      await captureState('subscriber');
+    },
+  },
+  {
     name: 'slow-store',
     controls: { store: 'slow' },
     async run(phone, captureState) {
@@ -64,7 +77,6 @@ export const scenarios: Scenario[] = [
       await captureState('loading');
       await phone.waitForText('No ad right now');
       await captureState('unavailable');
-      await phone.getText('No ad right now').waitFor({ state: 'hidden' });
       await phone.setControl('ad', 'playing');
       await phone.pressButton(WATCH_AD);
       await phone.waitForText('0:04');

@@ -24,11 +24,7 @@ export function SubscriptionGroup({ status }: { status: SubscriptionStatus }): R
 
   return (
     <ListGroup title="Subscription">
-      <ListRow
-        icon={isSubscribed ? 'crown' : 'account-circle-outline'}
-        title={status.title}
-        detail={status.detail}
-      />
+      <ListRow icon={status.icon} title={status.title} detail={status.detail} />
       {!isSubscribed && (
         <ListRow
           icon="crown-outline"

@@ -1,3 +1,4 @@
+import type { IconName } from '../../components/common';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePremiumStatus } from '../../hooks/usePremiumStatus';
 import { FAVOURITE_LIMITS } from '../../services/entitlement/entitlementRules';
@@ -8,6 +9,7 @@ import { selectUnits } from '../../store/settings/settingsSlice';
 export interface SubscriptionStatus {
   /** For the header band. */
   summary: string;
+  icon: IconName;
   title: string;
   detail: string;
 }
@@ -21,6 +23,7 @@ export function useSubscriptionStatus(): SubscriptionStatus {
   if (!isPremium) {
     return {
       summary: 'Basic plan · close range',
+      icon: 'magnify',
       title: 'Basic plan',
       detail: `Up to ${range} · ${FAVOURITE_LIMITS.free} favourite`,
     };
@@ -28,6 +31,7 @@ export function useSubscriptionStatus(): SubscriptionStatus {
   if (adUnlockEndMs !== null) {
     return {
       summary: 'Ad unlock · wide range',
+      icon: 'timer-outline',
       title: `Premium until ${formatTime(adUnlockEndMs)}`,
       detail: `Up to ${range} · ${FAVOURITE_LIMITS.free} favourite`,
     };
@@ -39,6 +43,7 @@ export function useSubscriptionStatus(): SubscriptionStatus {
   }
   return {
     summary: 'Premium plan · wide range',
+    icon: 'crown',
     title: 'Premium is active',
     detail: lines.join('\n'),
   };

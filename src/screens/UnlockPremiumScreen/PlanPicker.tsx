@@ -1,20 +1,18 @@
 import { type ReactNode, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { AppText, Button, Icon, Notice } from '../../components/common';
+import { AppText, Button, Icon } from '../../components/common';
 import { getYearlySavingPercent } from '../../services/billing/getYearlySavingPercent';
 import { colors, radii, spacing } from '../../styles';
+import { OutcomeNotice } from './OutcomeNotice';
 import { PERIOD_TEXTS, PLAN_ROW_HEIGHT, PlanOption } from './PlanOption';
 import { usePlans } from './usePlans';
 import type { UnlockPremiumViewModel } from './useUnlockPremiumViewModel';
 
 /** The plans with their store prices, the Subscribe button and the renewal terms. */
 export function PlanPicker({ viewModel }: { viewModel: UnlockPremiumViewModel }): ReactNode {
-  const { store, storeMessage, isBusy, isPaymentPending } = viewModel;
+  const { store, messages, isBusy, isPaymentPending } = viewModel;
   const { plansState, loadPlans } = usePlans();
   const [selectedProductId, setSelectedProductId] = useState<string | null>(null);
-  const notice = storeMessage && (
-    <Notice message={storeMessage.text} tone={storeMessage.isError ? 'error' : 'info'} />
-  );
 
   if (plansState.status !== 'ready') {
     const isLoading = plansState.status === 'loading';
@@ -32,7 +30,6 @@ export function PlanPicker({ viewModel }: { viewModel: UnlockPremiumViewModel })
               : "Couldn't get prices from the store. Check your connection."}
           </AppText>
         </View>
-        {notice}
         <Button
           label={isLoading ? 'Subscribe' : 'Retry'}
           icon={isLoading ? undefined : 'refresh'}
@@ -60,7 +57,7 @@ export function PlanPicker({ viewModel }: { viewModel: UnlockPremiumViewModel })
           />
         ))}
       </View>
-      {notice}
+      <OutcomeNotice message={messages.purchase} />
       <Button
         label="Subscribe"
         isLoading={isPurchasing}
@@ -75,8 +72,9 @@ export function PlanPicker({ viewModel }: { viewModel: UnlockPremiumViewModel })
 }
 
 const styles = StyleSheet.create({
-  plans: { gap: spacing.sm },
+  plans: { gap: spacing.sm, marginBottom: spacing.xs },
   placeholder: {
+    marginBottom: spacing.xs,
     minHeight: 2 * PLAN_ROW_HEIGHT + spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',

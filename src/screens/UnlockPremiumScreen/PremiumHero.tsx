@@ -9,7 +9,6 @@ import { spacing } from '../../styles';
 
 /** Below this window height the mark is left out, so that the plans start on the first screen. */
 const MIN_HEIGHT_FOR_MARK = 700;
-const RINGS_SIZE = 112;
 
 interface PremiumHeroProps {
   title: string;
@@ -20,6 +19,7 @@ interface PremiumHeroProps {
 export function PremiumHero({ title, subtitle, isCelebrating }: PremiumHeroProps): ReactNode {
   const units = useAppSelector(selectUnits);
   const { height } = useWindowDimensions();
+  const ringsSize = height * (isCelebrating ? 0.24 : 0.14);
   const benefits = [
     `Wide range, up to ${getRangeLabel('premium', units)}`,
     'No time limit',
@@ -28,9 +28,9 @@ export function PremiumHero({ title, subtitle, isCelebrating }: PremiumHeroProps
   return (
     <View style={styles.hero}>
       <SeaGradient />
-      {height >= MIN_HEIGHT_FOR_MARK && (
-        <ScanRings size={RINGS_SIZE} color="secondaryOnDark" isPulsing={isCelebrating}>
-          <ToothMark size={RINGS_SIZE * 0.33} color="accentOnDark" />
+      {(isCelebrating || height >= MIN_HEIGHT_FOR_MARK) && (
+        <ScanRings size={ringsSize} color="secondaryOnDark" isPulsing={isCelebrating}>
+          <ToothMark size={ringsSize * 0.33} color="accentOnDark" />
         </ScanRings>
       )}
       <View style={styles.titles}>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Button, Notice } from '../../components/common';
 import { FAVOURITE_LIMITS } from '../../services/entitlement/entitlementRules';
 import { useAppSelector } from '../../store/hooks';
+import { OutcomeNotice } from './OutcomeNotice';
 import type { UnlockPremiumViewModel } from './useUnlockPremiumViewModel';
 
 interface SubscriberActionsProps {
@@ -11,7 +12,7 @@ interface SubscriberActionsProps {
 
 /** Replaces the plans once the user has a subscription. */
 export function SubscriberActions({
-  viewModel: { store, storeMessage, closeScreen },
+  viewModel: { store, messages, closeScreen },
   isAddingFavourite,
 }: SubscriberActionsProps): ReactNode {
   const isAtFavouriteLimit = useAppSelector(
@@ -24,7 +25,7 @@ export function SubscriberActions({
           message={`You're using all ${FAVOURITE_LIMITS.subscriber} favourites. Delete one to add another beach.`}
         />
       )}
-      {storeMessage?.isError && <Notice message={storeMessage.text} tone="error" />}
+      <OutcomeNotice message={messages.manage} />
       <Button label="Continue" onPress={closeScreen} />
       <Button
         label="Manage subscription"

@@ -7,6 +7,7 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { selectIsSubscribed } from '../../store/entitlement/entitlementSlice';
 import { useAppSelector } from '../../store/hooks';
 import { colors, spacing } from '../../styles';
+import { OutcomeNotice } from './OutcomeNotice';
 import { PaywallLinks } from './PaywallLinks';
 import { PlanPicker } from './PlanPicker';
 import { PremiumHero } from './PremiumHero';
@@ -49,7 +50,9 @@ export function UnlockPremiumScreen({ route }: RootScreenProps<'UnlockPremium'>)
             ) : (
               <>
                 <PlanPicker viewModel={viewModel} />
+                <OutcomeNotice message={viewModel.messages.ad} />
                 <WatchAdButton ad={viewModel.ad} isBusy={viewModel.isBusy} />
+                <OutcomeNotice message={viewModel.messages.restore} />
                 <PaywallLinks viewModel={viewModel} />
               </>
             )}

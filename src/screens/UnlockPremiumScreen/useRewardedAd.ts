@@ -11,7 +11,7 @@ import { SECOND_MS } from '../../utils/time';
 /** How soon after midnight the day's unlocks come back while the screen stays open. */
 const DATE_CHECK_INTERVAL_MS = 10 * SECOND_MS;
 
-export type AdOutcome = AdResult | 'unavailable';
+type AdOutcome = AdResult | 'unavailable';
 
 export interface RewardedAd {
   status: 'idle' | 'loading' | 'playing';

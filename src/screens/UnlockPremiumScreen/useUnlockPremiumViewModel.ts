@@ -1,26 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { showToast } from '../../components/common';
-import { type StoreRequests, useStoreRequests } from '../../hooks/useStoreRequests';
 import {
-  STORE_MESSAGES,
-  type StoreMessage,
-  type StoreOutcome,
-} from '../../services/billing/storeMessages';
+  type StoreRequestKind,
+  type StoreRequests,
+  useStoreRequests,
+} from '../../hooks/useStoreRequests';
+import { STORE_MESSAGES, type StoreMessage } from '../../services/billing/storeMessages';
 import { AD_UNLOCK_MINUTES } from '../../services/entitlement/entitlementRules';
-import { type AdOutcome, type RewardedAd, useRewardedAd } from './useRewardedAd';
+import { type RewardedAd, useRewardedAd } from './useRewardedAd';
 
-const AD_MESSAGES: Record<AdOutcome, string> = {
-  completed: `Wide range is on for ${AD_UNLOCK_MINUTES} minutes.`,
-  dismissed: 'Watch the whole ad to unlock Premium. No unlock was used.',
-  unavailable: 'No ad right now, try later',
+const AD_MESSAGES = {
+  dismissed: { text: 'Watch the whole ad to unlock Premium. No unlock was used.', isError: false },
+  unavailable: { text: 'No ad right now, try later', isError: false },
 };
+
+type MessageSource = StoreRequestKind | 'ad';
 
 export interface UnlockPremiumViewModel {
   store: StoreRequests;
   ad: RewardedAd;
-  /** The outcome of the last store request. It stays until the next one starts. */
-  storeMessage: StoreMessage | null;
+  /** The outcome of the last request, under the name of the control that started it. */
+  messages: Partial<Record<MessageSource, StoreMessage | null>>;
   /** Subscribing again now could buy both plans. */
   isPaymentPending: boolean;
   isBusy: boolean;
@@ -29,7 +30,7 @@ export interface UnlockPremiumViewModel {
 
 export function useUnlockPremiumViewModel(): UnlockPremiumViewModel {
   const navigation = useNavigation();
-  const [storeOutcome, setStoreOutcome] = useState<StoreOutcome | null>(null);
+  const [messages, setMessages] = useState<UnlockPremiumViewModel['messages']>({});
 
   function closeScreen(): void {
     if (navigation.isFocused()) {
@@ -37,21 +38,25 @@ export function useUnlockPremiumViewModel(): UnlockPremiumViewModel {
     }
   }
 
-  const store = useStoreRequests(setStoreOutcome);
+  const store = useStoreRequests((outcome, kind) =>
+    setMessages({ [kind]: STORE_MESSAGES[outcome] }),
+  );
   const ad = useRewardedAd(outcome => {
-    showToast(AD_MESSAGES[outcome], outcome === 'completed' ? 'success' : 'info');
     if (outcome === 'completed') {
+      showToast(`Wide range is on for ${AD_UNLOCK_MINUTES} minutes.`, 'success');
       closeScreen();
+    } else {
+      setMessages({ ad: AD_MESSAGES[outcome] });
     }
   });
 
-  const isStoreBusy = store.activeRequest !== null;
+  const isBusy = store.activeRequest !== null || ad.status !== 'idle';
   return {
     store,
     ad,
-    storeMessage: storeOutcome === null || isStoreBusy ? null : STORE_MESSAGES[storeOutcome],
-    isPaymentPending: storeOutcome === 'pending',
-    isBusy: isStoreBusy || ad.status !== 'idle',
+    messages: isBusy ? {} : messages,
+    isPaymentPending: messages.purchase === STORE_MESSAGES.pending,
+    isBusy,
     closeScreen,
   };
 }

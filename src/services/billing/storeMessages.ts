@@ -24,11 +24,11 @@ export const STORE_MESSAGES = {
     isError: false,
   },
   refused: {
-    text: 'The store declined this. Nothing has changed. Check your store account and try again.',
+    text: 'The store declined this, so nothing changed. Check your store account.',
     isError: true,
   },
   unreachable: {
-    text: "Couldn't reach the store. Nothing has changed. Check your connection and try again.",
+    text: "Couldn't reach the store, so nothing changed. Check your connection.",
     isError: true,
   },
 } satisfies Record<string, StoreMessage | null>;
