@@ -4,7 +4,7 @@ import L from 'leaflet';
 import { type ReactNode, useEffect, useMemo, useRef, useState, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { loadPlaceIndex } from '../../src/services/geocoding/createBundledGeocoder';
-import { fitCamera, MAX_ZOOM, type MapSize } from '../../src/services/map/mapCamera';
+import { fitCamera, type MapSize, MAX_ZOOM } from '../../src/services/map/mapCamera';
 import type { MapViewProps } from '../../src/services/map/MapView';
 import { createPinIndex } from '../../src/services/map/pinClusters';
 import { defineControl } from '../controls/previewControls';

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import notifee, {
   AlarmType,
   AndroidImportance,
@@ -20,10 +21,15 @@ const CHANNEL = {
 /** The library rejects a time that has passed, which can happen while a sync is running. */
 const MIN_DELAY_MS = 2 * SECOND_MS;
 
+function escapeHtml(text: string): string {
+  return text.replace(/&/g, '&amp;').replace(/</g, '&lt;');
+}
+
 function toNotification({ id, favouriteId, title, body }: Reminder): Notification {
   return {
     id,
-    title,
+    // The title is the user's label, and on Android the library parses it as HTML.
+    title: Platform.OS === 'android' ? escapeHtml(title) : title,
     body,
     data: { favouriteId },
     android: {

@@ -2,14 +2,14 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useFormik } from 'formik';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { showToast } from '../../components/common';
 import { useDialogs } from '../../components/modals';
-import { useServices } from '../../hooks/useServices';
+import { useFailureToast } from '../../hooks/useFailureToast';
 import { MAX_LABEL_LENGTH } from '../../models/FavouriteLocation';
 import type { RootScreenProps } from '../../navigation/routes';
 import { selectFavourites } from '../../store/favourites/favouritesSlice';
 import { saveFavourite } from '../../store/favourites/favouritesThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { createId } from '../../utils/createId';
 import {
   createForm,
   type FavouriteForm,
@@ -35,13 +35,15 @@ export function useAddFavouriteViewModel({
   navigation,
   route,
 }: RootScreenProps<'AddFavourite'>): AddFavouriteViewModel {
-  const { crashReporter } = useServices();
+  const showSaveFailure = useFailureToast("Couldn't look up the tides for this place.");
   const { confirmAction } = useDialogs();
   const dispatch = useAppDispatch();
   const favourite = useAppSelector(selectFavourites).find(
-    ({ id }) => id === route.params?.favouriteId,
+    item => item.id === route.params?.favouriteId,
   );
   const isEditing = favourite !== undefined;
+  // One id for the life of the form, so that a double tap on Save adds one favourite.
+  const [id] = useState(() => favourite?.id ?? createId());
   const search = usePlaceSearch();
   const [isChoosingPlace, setIsChoosingPlace] = useState(!isEditing);
   const [lastChoice, setLastChoice] = useState<PlaceChoice | null>(null);
@@ -52,16 +54,16 @@ export function useAddFavouriteViewModel({
       return;
     }
     try {
-      const draft = { ...readFormTexts(values), ...values.pin };
-      const outcome = await dispatch(saveFavourite(draft, favourite?.id));
+      const outcome = await dispatch(
+        saveFavourite({ id, ...readFormTexts(values), ...values.pin }),
+      );
       if (outcome === 'overLimit') {
         navigation.navigate('UnlockPremium', { reason: 'favourites' });
       }
       // `useHasTideData` explains the outcome "noStation".
       setIsSaved(outcome === 'saved');
     } catch (error) {
-      crashReporter.recordError(error);
-      showToast("Couldn't look up the tides for this place. Try again.", 'danger');
+      showSaveFailure(error);
     }
   }
 

@@ -3,7 +3,7 @@ import type { HuntWindow } from '../../models/HuntWindow';
 import type { Units } from '../../models/Settings';
 import { HOUR_MS } from '../../utils/time';
 import type { Formatter } from '../formatting/createFormatter';
-import { formatHeight, formatTimeSpan } from '../tides/formatTides';
+import { createTideFormatter, type TideFormatter } from '../tides/createTideFormatter';
 import { findHuntWindows } from '../tides/huntWindows';
 import type { TideSource } from '../tides/TideSource';
 import { findTimeZone, listDays } from '../tides/timeZones';
@@ -24,13 +24,12 @@ export function isReminderOf(reminderId: string, favouriteId: string): boolean {
   return reminderId.startsWith(`${favouriteId}:`);
 }
 
-function describeWindow(window: HuntWindow, timeZone: string, context: ReminderContext): string {
-  const { formatter, phoneTimeZone, units } = context;
-  const isInPhoneTime =
-    formatter.formatTime(window.startMs, timeZone) ===
-    formatter.formatTime(window.startMs, phoneTimeZone);
-  const span = formatTimeSpan(formatter, window, timeZone) + (isInPhoneTime ? '' : ' beach time');
-  return `Hunting window ${span} · low of ${formatHeight(formatter, window.lowHeightM, units)}`;
+function describeWindow(window: HuntWindow, formatter: TideFormatter): string {
+  const zoneName = formatter.differsFromPhone(window.startMs)
+    ? ` ${formatter.formatZoneName(window.startMs)}`
+    : '';
+  const height = formatter.formatHeight(window.lowHeightM);
+  return `Hunting window ${formatter.formatTimeSpan(window)}${zoneName} · low of ${height}`;
 }
 
 /** One reminder before each coming flagged window of `favourite`. Rejects when the source does. */
@@ -40,6 +39,7 @@ export async function planReminders(
   context: ReminderContext,
 ): Promise<Reminder[]> {
   const timeZone = findTimeZone(favourite, context.phoneTimeZone);
+  const formatter = createTideFormatter(context.formatter, context.units, timeZone);
   const days = listDays(timeZone, context.nowMs, PLANNED_DAY_COUNT);
   // The extra day covers a 25-hour day.
   const dayCount = PLANNED_DAY_COUNT + 1;
@@ -51,7 +51,7 @@ export async function planReminders(
       favouriteId: id,
       timeMs: window.startMs - LEAD_TIME_MS,
       title: label,
-      body: describeWindow(window, timeZone, context),
+      body: describeWindow(window, formatter),
     }))
     .filter(reminder => reminder.timeMs > context.nowMs);
 }
