@@ -6,9 +6,13 @@ async function loadFavourites(phone: PreviewPhone, actionId: string) {
   await phone.openTab('Tides');
 }
 
-async function scrollToText(phone: PreviewPhone, text: RegExp) {
+async function scrollToText(
+  phone: PreviewPhone,
+  text: RegExp,
+  block: ScrollLogicalPosition = 'end',
+) {
   const element = phone.page.getByText(text).filter({ visible: true }).last();
-  await element.evaluate(node => node.scrollIntoView({ block: 'end' }));
+  await element.evaluate((node, options) => node.scrollIntoView(options), { block });
 }
 
 export const scenarios: Scenario[] = [
@@ -53,9 +57,17 @@ export const scenarios: Scenario[] = [
       await captureState('abroad');
       await scrollToText(phone, /Not for navigation/);
       await captureState('approximate');
-      await phone.pressButton('Back');
+    },
+  },
+  {
+    name: 'tides-polar-night',
+    controls: { now: '2026-12-15T06:00:00-05:00', subscription: 'active' },
+    async run(phone, captureState) {
+      await loadFavourites(phone, 'loadUnusualFavourites');
+      await scrollToText(phone, /No upcoming window/, 'center');
+      await captureState('no-window');
       await phone.pressButton(/^Telegrafbukta,/);
-      await captureState('polar-night');
+      await captureState('detail');
     },
   },
   {

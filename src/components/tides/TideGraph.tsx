@@ -10,7 +10,7 @@ const TONES = {
   onDark: {
     line: colors.secondaryOnDark,
     water: colors.secondary,
-    waterOpacity: 0.6,
+    waterOpacity: 0.48,
     lineWidth: 3,
   },
 };
@@ -42,7 +42,7 @@ export const TideGraph = memo(function TideGraph({ plot, windows, tone }: TideGr
           <Stop offset={1} stopColor={water} stopOpacity={0} />
         </LinearGradient>
         <LinearGradient id={windowId} x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0} stopColor={colors.accent} stopOpacity={0.6} />
+          <Stop offset={0} stopColor={colors.accent} stopOpacity={0.48} />
           <Stop offset={1} stopColor={colors.accent} stopOpacity={0} />
         </LinearGradient>
       </Defs>

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, ListGroup } from '../../components/common';
 import { EXTREME_ICONS } from '../../components/tides/extremeIcons';
 import type { TideExtreme } from '../../models/TideExtreme';
-import { formatDuration } from '../../services/formatting/formatDuration';
 import type { ForecastDay } from '../../services/tides/buildForecast';
 import { EXTREME_NAMES, type TideFormatter } from '../../services/tides/createTideFormatter';
 import { describeDaylight } from '../../services/tides/describeForecast';
+import { formatRelativeTime } from '../../services/tides/formatTides';
 import { spacing } from '../../styles';
 
 interface ExtremeRowProps {
@@ -19,8 +19,7 @@ function ExtremeRow({ extreme, format, nowMs }: ExtremeRowProps): ReactNode {
   const timeMs = Date.parse(extreme.time);
   const isPast = timeMs <= nowMs;
   const color = isPast ? 'textSecondary' : 'text';
-  const duration = formatDuration(Math.abs(timeMs - nowMs));
-  const relativeTime = isPast ? `${duration} ago` : `in ${duration}`;
+  const relativeTime = formatRelativeTime(timeMs, nowMs);
   return (
     <View
       accessible

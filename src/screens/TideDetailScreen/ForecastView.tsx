@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Badge, Notice, SeaGradient } from '../../components/common';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTideFormatter } from '../../hooks/useTideFormatter';
@@ -22,6 +23,7 @@ interface ForecastViewProps {
 }
 
 export function ForecastView({ address, forecast, nowMs }: ForecastViewProps): ReactNode {
+  const insets = useSafeAreaInsets();
   const formatter = useFormatter();
   const format = useTideFormatter(forecast.timeZone);
   const selection = useChartSelection(forecast.days);
@@ -52,7 +54,7 @@ export function ForecastView({ address, forecast, nowMs }: ForecastViewProps): R
         format={format}
         selection={selection}
       />
-      <View style={styles.sections}>
+      <View style={[styles.sections, { paddingBottom: insets.bottom + spacing.lg }]}>
         <DayWindows day={day} bestWindow={bestWindow} format={format} nowMs={nowMs} />
         <ExtremesTable day={day} format={format} nowMs={nowMs} />
         {forecast.isApproximate && (
@@ -74,5 +76,5 @@ const styles = StyleSheet.create({
   scroll: { backgroundColor: colors.background },
   sea: { backgroundColor: colors.primaryDark },
   place: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xl },
-  sections: { gap: spacing.md, padding: spacing.lg, paddingTop: 0 },
+  sections: { gap: spacing.md, paddingHorizontal: spacing.lg },
 });

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, IconButton, type IconName } from '../../components/common';
-import { formatDuration } from '../../services/formatting/formatDuration';
 import type { Forecast } from '../../services/tides/buildForecast';
 import type { TideFormatter } from '../../services/tides/createTideFormatter';
 import { findNextExtreme } from '../../services/tides/describeForecast';
+import { formatRelativeTime } from '../../services/tides/formatTides';
 import { getHeightM } from '../../services/tides/tideCurves';
 import { MIN_TOUCH_SIZE, spacing } from '../../styles';
 import type { ChartSelection } from './useChartSelection';
@@ -39,8 +39,8 @@ export function TideReadout({ forecast, format, nowMs, selection }: TideReadoutP
     if (nextExtreme === null) {
       return `${direction.name} now`;
     }
-    const duration = formatDuration(Date.parse(nextExtreme.time) - nowMs);
-    return `${direction.name} now · ${nextExtreme.type} in ${duration}`;
+    const relativeTime = formatRelativeTime(Date.parse(nextExtreme.time), nowMs);
+    return `${direction.name} now · ${nextExtreme.type} ${relativeTime}`;
   }
 
   return (
@@ -74,7 +74,7 @@ export function TideReadout({ forecast, format, nowMs, selection }: TideReadoutP
 }
 
 const styles = StyleSheet.create({
-  readout: { paddingHorizontal: spacing.sm, paddingVertical: spacing.sm },
+  readout: { padding: spacing.sm, paddingBottom: spacing.lg },
   heightRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: MIN_TOUCH_SIZE },
   height: { flex: 1 },
   action: { width: MIN_TOUCH_SIZE },

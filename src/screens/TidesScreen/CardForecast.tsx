@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg from 'react-native-svg';
-import { AppText, Touchable } from '../../components/common';
+import { AppText, Icon, Touchable } from '../../components/common';
 import { createPlot } from '../../components/tides/plot';
 import { NowMarker, TideGraph } from '../../components/tides/TideGraph';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -9,10 +9,10 @@ import { useTideFormatter } from '../../hooks/useTideFormatter';
 import type { Forecast } from '../../services/tides/buildForecast';
 import { describeExtremes, describeLastUpdate } from '../../services/tides/describeForecast';
 import { colors, spacing } from '../../styles';
-import { describeNextWindow } from './describeNextWindow';
+import { describeBestWindow, describeNextWindow } from './describeWindows';
 import { ExtremeColumns } from './ExtremeColumns';
 
-const CURVE_FRAME = { height: 88, topInset: 14, bottomInset: 18 };
+const CURVE_FRAME = { height: 94, topInset: 18, bottomInset: 18 };
 /** The list's padding on both sides of a card. */
 const CARD_MARGIN = 2 * spacing.lg;
 
@@ -34,17 +34,17 @@ export function CardForecast({ forecast, nowMs, onPress }: CardForecastProps): R
   );
 
   const { hasWindow, caption, headline } = describeNextWindow(format, forecast, nowMs);
-  const footnote = [
+  const bestWindow = describeBestWindow(format, forecast, nowMs);
+  const footnotes = [
+    format.differsFromPhone(nowMs) && `Tides are in beach time (${format.formatZoneName(nowMs)})`,
+    forecast.isApproximate && 'Approximate outside the US',
     describeLastUpdate(formatter, forecast.fetchedAt, nowMs),
-    format.differsFromPhone(nowMs) && `Tides in beach time (${format.formatZoneName(nowMs)})`,
-    forecast.isApproximate && 'Approximate',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ].filter(Boolean);
+  const extremes = `Today: ${describeExtremes(format, today)}`;
 
   return (
     <Touchable
-      label={`${caption}, ${headline}. Today: ${describeExtremes(format, today)}. ${footnote}`}
+      label={[caption, headline, extremes, bestWindow, ...footnotes].filter(Boolean).join('. ')}
       accessibilityHint="Opens the week's tides"
       onPress={onPress}
       style={styles.body}
@@ -60,9 +60,19 @@ export function CardForecast({ forecast, nowMs, onPress }: CardForecastProps): R
         <NowMarker point={plot.getPoint(nowMs)} color={colors.primary} />
       </Svg>
       <ExtremeColumns extremes={today.extremes} format={format} nowMs={nowMs} />
-      <AppText variant="caption" color="textSecondary" style={styles.footnote}>
-        {footnote}
-      </AppText>
+      <View style={styles.footer}>
+        {bestWindow !== null && (
+          <View style={styles.bestWindow}>
+            <Icon name="star" size={16} color="accentText" />
+            <AppText variant="captionStrong" style={styles.bestWindowText}>
+              {bestWindow}
+            </AppText>
+          </View>
+        )}
+        <AppText variant="caption" color="textSecondary">
+          {footnotes.join('\n')}
+        </AppText>
+      </View>
     </Touchable>
   );
 }
@@ -70,10 +80,13 @@ export function CardForecast({ forecast, nowMs, onPress }: CardForecastProps): R
 const styles = StyleSheet.create({
   body: { paddingTop: spacing.md },
   inset: { paddingHorizontal: spacing.lg },
-  footnote: {
+  bestWindow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  bestWindowText: { flex: 1 },
+  footer: {
+    gap: spacing.xs,
     marginTop: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },

@@ -10,13 +10,22 @@ import {
   StatusView,
 } from '../../components/common';
 import { useFormatter } from '../../hooks/useFormatter';
+import { FAVOURITE_LIMITS } from '../../services/entitlement/entitlementRules';
 import { spacing } from '../../styles';
 import { FavouriteCard } from './FavouriteCard';
 import { useTidesViewModel } from './useTidesViewModel';
 
 export function TidesScreen(): ReactNode {
-  const { nowMs, favourites, isReadOnly, addFavourite, openUnlockPremium, openDetail, openMenu } =
-    useTidesViewModel();
+  const {
+    nowMs,
+    favourites,
+    isAddRowShown,
+    isReadOnly,
+    addFavourite,
+    openUnlockPremium,
+    openDetail,
+    openMenu,
+  } = useTidesViewModel();
   const { formatDate } = useFormatter();
   return (
     <Screen statusBar="light">
@@ -31,7 +40,7 @@ export function TidesScreen(): ReactNode {
         <StatusView
           icon="waves"
           title="Know when to hunt"
-          message="Add your beach to see its tides and the best daylight hours to search. It works without a signal."
+          message="See your beach's tides and its best daylight hours, even with no signal."
         >
           <Button label="Add your beach" icon="map-marker-plus-outline" onPress={addFavourite} />
         </StatusView>
@@ -57,6 +66,16 @@ export function TidesScreen(): ReactNode {
               onOpenMenu={() => openMenu(favourite)}
             />
           ))}
+          {isAddRowShown && (
+            <ListGroup>
+              <ListRow
+                icon="map-marker-plus-outline"
+                title="Add another beach"
+                detail={`Subscribers can keep ${FAVOURITE_LIMITS.subscriber} favourites.`}
+                onPress={addFavourite}
+              />
+            </ListGroup>
+          )}
         </ScrollView>
       )}
     </Screen>

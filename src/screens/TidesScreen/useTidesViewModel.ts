@@ -26,6 +26,8 @@ const DELETE_OPTION = {
 interface TidesViewModel {
   nowMs: number;
   favourites: FavouriteLocation[];
+  /** Whether the list ends with an invitation to add a beach. */
+  isAddRowShown: boolean;
   isReadOnly(favourite: FavouriteLocation): boolean;
   addFavourite(): void;
   openUnlockPremium(): void;
@@ -78,6 +80,7 @@ export function useTidesViewModel(): TidesViewModel {
   return {
     nowMs,
     favourites,
+    isAddRowShown: canAddFavourite || favourites.length === 1,
     isReadOnly,
     addFavourite: () =>
       canAddFavourite ? navigation.navigate('AddFavourite') : openUnlockPremium(),

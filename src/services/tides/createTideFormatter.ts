@@ -2,7 +2,7 @@ import type { Units } from '../../models/Settings';
 import type { TideExtreme } from '../../models/TideExtreme';
 import type { TimeSpan } from '../../models/TimeSpan';
 import type { Formatter } from '../formatting/createFormatter';
-import { formatHeight, formatHeightParts, formatTimeSpan } from './formatTides';
+import { formatHeight, formatHeightParts, preventLineBreaks } from './formatTides';
 
 export const EXTREME_NAMES = { high: 'High', low: 'Low' } as const;
 
@@ -10,6 +10,7 @@ export const EXTREME_NAMES = { high: 'High', low: 'Low' } as const;
 export interface TideFormatter {
   formatDate(timeMs: number, options: Intl.DateTimeFormatOptions): string;
   formatTime(timeMs: number): string;
+  /** It can wrap at the dash, but not inside a time. */
   formatTimeSpan(span: TimeSpan): string;
   formatHeight(heightM: number): string;
   formatHeightParts(heightM: number): { value: string; symbol: string };
@@ -34,7 +35,8 @@ export function createTideFormatter(
   return {
     formatDate,
     formatTime,
-    formatTimeSpan: span => formatTimeSpan(formatter, span, timeZone),
+    formatTimeSpan: ({ startMs, endMs }) =>
+      [startMs, endMs].map(formatTime).map(preventLineBreaks).join(' – '),
     formatHeight: heightM => formatHeight(formatter, heightM, units),
     formatHeightParts: heightM => formatHeightParts(formatter, heightM, units),
     describeExtreme({ type, heightM, time }) {

@@ -1,9 +1,9 @@
 import type { HuntWindow } from '../../models/HuntWindow';
 import type { TideExtreme } from '../../models/TideExtreme';
 import type { Formatter } from '../formatting/createFormatter';
-import { formatDuration } from '../formatting/formatDuration';
 import type { ForecastDay } from './buildForecast';
 import type { TideFormatter } from './createTideFormatter';
+import { formatRelativeTime, formatTimeLeft } from './formatTides';
 import { getDurationMs } from './timeSpans';
 
 const DATUM_NAMES: Record<string, string | undefined> = {
@@ -35,8 +35,8 @@ export function describeCountdown({ startMs, endMs }: HuntWindow, nowMs: number)
     return 'Ended';
   }
   return nowMs >= startMs
-    ? `Open now · ${formatDuration(endMs - nowMs)} left`
-    : `Opens in ${formatDuration(startMs - nowMs)}`;
+    ? `Open now · ${formatTimeLeft(endMs, nowMs)}`
+    : `Opens ${formatRelativeTime(startMs, nowMs)}`;
 }
 
 export function findNextExtreme(

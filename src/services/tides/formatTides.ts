@@ -1,6 +1,7 @@
 import type { Units } from '../../models/Settings';
 import type { TimeSpan } from '../../models/TimeSpan';
 import type { Formatter } from '../formatting/createFormatter';
+import { formatDuration } from '../formatting/formatDuration';
 
 const HEIGHT_UNITS = {
   metric: { symbol: 'm', metresPerUnit: 1 },
@@ -28,4 +29,19 @@ export function formatHeight(formatter: Formatter, heightM: number, units: Units
 export function formatTimeSpan(formatter: Formatter, span: TimeSpan, timeZone: string): string {
   const start = formatter.formatTime(span.startMs, timeZone);
   return `${start} – ${formatter.formatTime(span.endMs, timeZone)}`;
+}
+
+export function preventLineBreaks(text: string): string {
+  return text.replace(/\s/g, '\u00A0');
+}
+
+/** "in 3 h 43 min" or "32 min ago", kept on one line. */
+export function formatRelativeTime(timeMs: number, nowMs: number): string {
+  const duration = formatDuration(Math.abs(timeMs - nowMs));
+  return preventLineBreaks(timeMs > nowMs ? `in ${duration}` : `${duration} ago`);
+}
+
+/** "1 h 19 min left", kept on one line. */
+export function formatTimeLeft(endMs: number, nowMs: number): string {
+  return preventLineBreaks(`${formatDuration(endMs - nowMs)} left`);
 }
