@@ -1,8 +1,8 @@
+import modelUrl from '../../assets/models/tooth-detector.onnx?url';
 import type { DetectorSession } from '../../src/services/detection';
 import { modelControl } from '../camera/cameraControls';
 import type { WorkerReply, WorkerRequest } from './detectorWorker';
 
-const modelUrl = '/missing.onnx';
 const SLOW_LOAD_MS = 20_000;
 
 function sendRequest(worker: Worker, request: WorkerRequest): Promise<Float32Array> {

@@ -1,6 +1,8 @@
 import type { PreviewPhone } from '../../preview/PreviewPhone';
 import type { Scenario } from '../Scenario';
 
+const TOAST_DURATION_MS = 3000;
+
 const cameraPermission = 'granted';
 
 const waitForTooth = (phone: PreviewPhone) => phone.waitForText(/\d possible t/);
@@ -46,11 +48,25 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'ad-unlock',
+    controls: { cameraPermission, distance: '60 cm', ad: 'completed' },
+    async run(phone, captureState) {
+      await phone.pressButton('Go wide');
+      await phone.pressButton(/^Watch ad/);
+      await waitForTooth(phone);
+      await phone.page.waitForTimeout(TOAST_DURATION_MS);
+      await captureState('countdown');
+      await phone.runAction('skipTenMinutes');
+      await phone.waitForText('Premium has ended');
+      await captureState('ended');
+    },
+  },
+  {
     name: 'model',
     controls: { cameraPermission, model: 'failing' },
     locale: 'en-US',
     async run(phone, captureState) {
-      await phone.waitForText("Couldn't start the tooth detector");
+      await phone.waitForText('Tooth detector unavailable');
       await phone.page.getByRole('switch', { name: 'Torch' }).waitFor();
       await captureState('failed');
       await phone.setControl('model', 'slow');
@@ -66,9 +82,10 @@ export const scenarios: Scenario[] = [
       await captureState('denied');
       await phone.setControl('camera', 'captures fail');
       await phone.pressButton('Open Settings');
+      await waitForTooth(phone);
       await phone.pressButton('Capture Photo');
       await captureState('capture-failed');
-      await phone.getText("Couldn't take the photo").click();
+      await phone.getText("Couldn't take the photo").waitFor({ state: 'hidden' });
       await phone.setControl('camera', 'interrupted');
       await captureState('interrupted');
       await phone.setControl('camera', 'failing');

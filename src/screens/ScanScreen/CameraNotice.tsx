@@ -14,7 +14,7 @@ const NOTICES = {
   undetermined: {
     title: 'Scan the sand for teeth',
     message:
-      'Toothline uses the camera to spot possible teeth and to photograph your finds. Scanning happens on your phone, and nothing is uploaded.',
+      'Toothline uses the camera to spot possible teeth and photograph your finds. No picture is uploaded.',
     actionLabel: 'Continue',
   },
   denied: {

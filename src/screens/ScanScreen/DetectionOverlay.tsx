@@ -60,7 +60,7 @@ export function DetectionOverlay({ scanner, viewSize }: DetectionOverlayProps): 
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  overlay: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
   outline: {
     position: 'absolute',
     borderRadius: radii.field,

@@ -11,7 +11,7 @@ export function DetectorFailureCard({ onRetry }: { onRetry: () => void }): React
         <Icon name="alert-circle" color="accentOnDark" />
         <View style={styles.texts}>
           <AppText variant="control" color="textOnDark">
-            Couldn't start the tooth detector
+            Tooth detector unavailable
           </AppText>
           <AppText variant="control" color="secondaryOnDark">
             Photos and videos still work.

@@ -10,9 +10,9 @@ import {
 
 const TIPS: { icon: IconName; title: string; detail: string }[] = [
   {
-    icon: 'cellphone-arrow-down',
-    title: 'Go slowly, phone facing down',
-    detail: 'It buzzes at a possible tooth. Tap the picture to focus.',
+    icon: 'walk',
+    title: 'Walk slowly',
+    detail: 'Point the camera down. It buzzes at a possible tooth. Tap to focus.',
   },
   {
     icon: 'waves',

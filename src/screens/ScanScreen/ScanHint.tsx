@@ -36,7 +36,7 @@ export function ScanHint({
 
   if (cameraStatus === 'interrupted') {
     return (
-      <Hint text="Your phone has paused the camera. Scanning resumes when it is free.">
+      <Hint text={'Your phone paused the camera.\nIt will resume by itself.'}>
         <Icon name="pause-circle" size={20} color="accentOnDark" />
       </Hint>
     );

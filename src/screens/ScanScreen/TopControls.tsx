@@ -6,6 +6,8 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { changeSettings, selectSettings } from '../../store/settings/settingsSlice';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../styles';
 import { ModeBadge } from './ModeBadge';
+import { RecordingTimer } from './RecordingTimer';
+import type { Capture } from './useCapture';
 import type { ScanModeStatus } from './useScanMode';
 
 function GoWideButton(): ReactNode {
@@ -46,7 +48,7 @@ function MuteButton(): ReactNode {
 
 interface TopControlsProps {
   modeStatus: ScanModeStatus;
-  isCapturing: boolean;
+  capture: Capture;
   hasTorch: boolean;
   isTorchOn: boolean;
   onToggleTorch(): void;
@@ -54,7 +56,7 @@ interface TopControlsProps {
 
 export function TopControls({
   modeStatus,
-  isCapturing,
+  capture,
   hasTorch,
   isTorchOn,
   onToggleTorch,
@@ -63,7 +65,8 @@ export function TopControls({
     <View style={styles.row}>
       <View style={styles.mode}>
         <ModeBadge {...modeStatus} />
-        {modeStatus.mode === 'basic' && !isCapturing && <GoWideButton />}
+        {modeStatus.mode === 'basic' && !capture.isBusy && <GoWideButton />}
+        {capture.recording && <RecordingTimer />}
       </View>
       <View style={styles.switches}>
         {hasTorch && (

@@ -11,7 +11,6 @@ import { CaptureControls } from './CaptureControls';
 import { DetectionOverlay } from './DetectionOverlay';
 import { DetectorFailureCard } from './DetectorFailureCard';
 import { FocusSurface } from './FocusSurface';
-import { RecordingTimer } from './RecordingTimer';
 import { ScanHint } from './ScanHint';
 import { StatusBarShade } from './StatusBarShade';
 import { TopControls } from './TopControls';
@@ -41,17 +40,19 @@ export function Viewfinder(): ReactNode {
   }
   return (
     <View testID="viewfinder" onLayout={measureView} style={styles.container}>
-      {/* With the frames' aspect ratio, the view crops the feed exactly as the frames are cropped. */}
-      <View style={[styles.feed, computeFrameRectangle(viewSize)]}>
-        <CameraView {...model.cameraViewProps} />
-        {camera && <FocusSurface camera={camera} />}
+      <View style={styles.feedClip}>
+        {/* With the frames' aspect ratio, the view crops the feed exactly as the frames are cropped. */}
+        <View style={[styles.feed, computeFrameRectangle(viewSize)]}>
+          <CameraView {...model.cameraViewProps} />
+          {camera && <FocusSurface camera={camera} />}
+        </View>
       </View>
       <StatusBarShade />
       <DetectionOverlay scanner={scanner} viewSize={viewSize} />
       <View style={[styles.controls, { paddingTop: insets.top + spacing.sm }]}>
         <TopControls
           modeStatus={modeStatus}
-          isCapturing={capture.isBusy}
+          capture={capture}
           hasTorch={camera?.hasTorch ?? false}
           isTorchOn={model.cameraViewProps.isTorchOn}
           onToggleTorch={model.toggleTorch}
@@ -67,7 +68,6 @@ export function Viewfinder(): ReactNode {
               isDetectorLoading={detectorStatus === 'loading'}
             />
           )}
-          {capture.recording && <RecordingTimer />}
           <CaptureControls capture={capture} isCameraReady={camera !== null} />
         </View>
       </View>
@@ -76,7 +76,8 @@ export function Viewfinder(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, overflow: 'hidden' },
+  container: { flex: 1 },
+  feedClip: { position: 'absolute', inset: 0, overflow: 'hidden' },
   feed: { position: 'absolute' },
   controls: {
     flex: 1,

@@ -1,5 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { showToast } from '../../components/common';
+import { useIsForeground } from '../../hooks/useIsForeground';
 import { usePremiumStatus } from '../../hooks/usePremiumStatus';
 import type { ScanMode } from '../../models/Detection';
 import { getRangeLabel } from '../../services/scan/scanText';
@@ -13,19 +15,25 @@ export interface ScanModeStatus {
   adUnlockEndMs: number | null;
 }
 
-/** Follows the entitlement, and shows a toast if Premium ends while `isVisible` is true. */
-export function useScanMode(isVisible: boolean): ScanModeStatus {
+/** Follows the entitlement, and shows a toast if Premium ends while Scan is the open screen. */
+export function useScanMode(): ScanModeStatus {
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
   const { isPremium, adUnlockEndMs } = usePremiumStatus();
   const mode = isPremium ? 'premium' : 'basic';
   const range = getRangeLabel(mode, useAppSelector(selectUnits));
   const wasPremium = useRef(isPremium);
 
   useEffect(() => {
-    if (wasPremium.current && !isPremium && isVisible) {
+    // An end in the background is reported on the user's return.
+    if (!isForeground) {
+      return;
+    }
+    if (wasPremium.current && !isPremium && isFocused) {
       showToast(`Premium has ended. Scanning within ${range} again.`);
     }
     wasPremium.current = isPremium;
-  }, [isPremium, isVisible, range]);
+  }, [isFocused, isForeground, isPremium, range]);
 
   return { mode, range, adUnlockEndMs };
 }

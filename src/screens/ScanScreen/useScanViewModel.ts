@@ -36,7 +36,7 @@ export function useScanViewModel(viewSize: FrameSize): ScanViewModel {
   const [isTorchOn, setIsTorchOn] = useState(false);
   const camera = isVisible && cameraState.status === 'ready' ? cameraState.camera : null;
 
-  const modeStatus = useScanMode(isVisible);
+  const modeStatus = useScanMode();
   const { mode } = modeStatus;
   const detector = useDetector(scanner);
   const capture = useCapture(camera, scanner, isVisible);

@@ -217,7 +217,7 @@ test('an interrupted camera leaves no frozen box', async () => {
   await act(async () => services.camera.viewProps!.onStateChange({ status: 'interrupted' }));
 
   expect(queryBoxes()).toHaveLength(0);
-  expect(screen.getByText(/has paused the camera/)).toBeOnTheScreen();
+  expect(screen.getByText(/paused the camera/)).toBeOnTheScreen();
 });
 
 test('a moving tooth re-renders only the overlay', async () => {

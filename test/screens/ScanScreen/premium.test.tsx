@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../../src/utils/time';
-import { advanceTime, openTab, renderApp, START_TIME_MS } from '../../helpers/renderApp';
+import {
+  advanceTime,
+  openTab,
+  renderApp,
+  setForeground,
+  START_TIME_MS,
+} from '../../helpers/renderApp';
 import {
   createTooth,
   queryBoxes,
@@ -81,6 +87,16 @@ describe('an ad unlock', () => {
     await advanceTime(SETTLE_MS);
 
     expect(queryBoxes()).toHaveLength(0);
+  });
+
+  test('that ends in the background shows the toast on return', async () => {
+    const services = await renderApp({ stored: createAdUnlock(3000) });
+    await setForeground(services, false);
+    await advanceTime(MINUTE_MS);
+
+    await setForeground(services, true);
+
+    expect(screen.getByText(PREMIUM_END_TOAST)).toBeOnTheScreen();
   });
 
   test('that ends on another tab shows no toast', async () => {
