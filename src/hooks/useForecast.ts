@@ -12,8 +12,7 @@ import { useServices } from './useServices';
 
 export type MissingForecastReason = TideFailure | 'loading';
 
-export type ForecastState =
-  { status: 'ready'; forecast: Forecast } | { status: MissingForecastReason };
+type ForecastState = { status: 'ready'; forecast: Forecast } | { status: MissingForecastReason };
 
 /** The favourite's forecast from the cache. It is rebuilt when the beach's day changes. */
 export function useForecast(favourite: FavouriteLocation, nowMs: number): ForecastState {

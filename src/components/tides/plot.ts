@@ -6,7 +6,7 @@ import { containsTime, getDurationMs } from '../../services/tides/timeSpans';
 /** A smaller tide is drawn nearly flat, not stretched to the full height. */
 const MIN_HEIGHT_RANGE_M = 0.3;
 
-export interface PlotFrame {
+interface PlotFrame {
   width: number;
   height: number;
   /** The space above the highest and below the lowest point of the curve. */

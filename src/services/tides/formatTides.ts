@@ -1,5 +1,4 @@
 import type { Units } from '../../models/Settings';
-import type { TimeSpan } from '../../models/TimeSpan';
 import type { Formatter } from '../formatting/createFormatter';
 import { formatDuration } from '../formatting/formatDuration';
 
@@ -23,12 +22,6 @@ export function formatHeightParts(
 export function formatHeight(formatter: Formatter, heightM: number, units: Units): string {
   const { value, symbol } = formatHeightParts(formatter, heightM, units);
   return `${value}\u00A0${symbol}`;
-}
-
-/** "11:24 AM – 3:24 PM". */
-export function formatTimeSpan(formatter: Formatter, span: TimeSpan, timeZone: string): string {
-  const start = formatter.formatTime(span.startMs, timeZone);
-  return `${start} – ${formatter.formatTime(span.endMs, timeZone)}`;
 }
 
 export function preventLineBreaks(text: string): string {
