@@ -4,6 +4,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useBackupCleanup } from '../hooks/useBackupCleanup';
 import { useEntitlementSync } from '../hooks/useEntitlementSync';
 import { useFindsLoader } from '../hooks/useFindsLoader';
 import { useReminderSync } from '../hooks/useReminderSync';
@@ -20,6 +21,7 @@ const theme = {
 /** Keeps the store current. It renders nothing, so its updates do not re-render the screens. */
 function StoreSync(): null {
   useFindsLoader();
+  useBackupCleanup();
   useEntitlementSync();
   useReminderSync();
   return null;

@@ -9,10 +9,11 @@ import { createFakeTideServices } from './createFakeTideServices';
 import { createFakeCoreServices } from './createFakeCoreServices';
 
 export function createFakeServices() {
+  const collectionServices = createFakeCollectionServices();
   return {
     ...createFakeCoreServices(),
-    ...createFakeBackupServices(),
-    ...createFakeCollectionServices(),
+    ...createFakeBackupServices(collectionServices.files),
+    ...collectionServices,
     ...createFakePlaceServices(),
     ...createFakePremiumServices(),
     ...createFakeReminderServices(),

@@ -1,10 +1,42 @@
 import type { ReactNode } from 'react';
-import { HeaderBand, Screen } from '../../components/common';
+import { FindsGate } from '../../components/backup/FindsGate';
+import { TaskProgressView } from '../../components/backup/TaskProgressView';
+import { Button, NavigationBar, Screen, StatusView } from '../../components/common';
+import { BackupOverview } from './BackupOverview';
+import { BackupResult } from './BackupResult';
+import { useBackupViewModel } from './useBackupViewModel';
 
 export function BackupScreen(): ReactNode {
+  const { state, startBackup, cancelBackup, openShareSheet } = useBackupViewModel();
+
+  function renderStep(): ReactNode {
+    switch (state.step) {
+      case 'overview':
+        return <BackupOverview onStart={startBackup} />;
+      case 'writing':
+        return (
+          <TaskProgressView
+            icon="archive-arrow-up-outline"
+            title="Making your backup"
+            percent={state.percent}
+            onCancel={cancelBackup}
+          />
+        );
+      case 'failed':
+        return (
+          <StatusView icon="alert-circle-outline" {...state.failure}>
+            <Button label="Try again" onPress={startBackup} />
+          </StatusView>
+        );
+      default:
+        return <BackupResult {...state} onShare={() => openShareSheet(state.backup)} />;
+    }
+  }
+
   return (
-    <Screen statusBar="light">
-      <HeaderBand title="Backup" subtitle="Toothline" />
+    <Screen statusBar="dark">
+      <NavigationBar title="Back up collection" />
+      <FindsGate>{renderStep()}</FindsGate>
     </Screen>
   );
 }
