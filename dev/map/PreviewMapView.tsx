@@ -42,6 +42,7 @@ function LeafletMap(props: MapViewProps): ReactNode {
       worldCopyJump: true,
       zoomAnimation: false,
     });
+    newMap.zoomControl.setPosition('topright');
     newMap.attributionControl.setPrefix('Preview map · Natural Earth');
     newMap.on('click', ({ latlng }) => {
       const { lat, lng } = latlng.wrap();

@@ -3,7 +3,7 @@ import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 import landUrl from 'world-atlas/land-10m.json?url';
 
-const LAND_STYLE = { color: '#E6D8AE', weight: 3, fillColor: '#F7F4EC', fillOpacity: 1 };
+const LAND_STYLE = { color: '#E6D8AE', weight: 1.5, fillColor: '#F7F4EC', fillOpacity: 1 };
 
 let landRings: Promise<L.LatLngTuple[][]> | undefined;
 

@@ -52,7 +52,7 @@ const EXCLUSIVE_STATE_COUNTRIES = new Set(['US', 'CA', 'AU', 'GB']);
 const MAX_NEIGHBOUR_DISTANCE_KM = 10;
 
 const TITLE_PREFIX =
-  /^((Royal |Metropolitan |City and )?(Borough|City|County|District|State|Province) of|County|Sir) /;
+  /^((Royal |Metropolitan |City and )?(Borough|City|County|State|Province) of|County|Sir) /;
 const TITLE_SUFFIX = / (County Borough|County|Parish|Borough|Council|Region|District|Province)$/i;
 
 const stripTitle = (name = ''): string => name.replace(TITLE_PREFIX, '').replace(TITLE_SUFFIX, '');

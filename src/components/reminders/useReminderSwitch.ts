@@ -62,7 +62,7 @@ export function useReminderSwitch(favouriteId: string): ReminderSwitch {
   async function offerSubscription(): Promise<void> {
     const isConfirmed = await confirmAction({
       icon: 'bell-off-outline',
-      title: 'Reminders need Premium here',
+      title: 'This favourite is read-only',
       message: 'Without a subscription, only your first favourite has reminders.',
       confirmLabel: 'See plans',
       cancelLabel: 'Not now',

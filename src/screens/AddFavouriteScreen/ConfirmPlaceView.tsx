@@ -34,7 +34,7 @@ export function ConfirmPlaceView({ viewModel, pin }: ConfirmPlaceViewProps): Rea
     <Button
       label={isEditing ? 'Save changes' : 'Save favourite'}
       isLoading={form.isSubmitting}
-      onPress={form.submitForm}
+      onPress={viewModel.saveForm}
     />
   );
   return (

@@ -6,7 +6,7 @@ import type { Coordinates } from '../../models/Coordinates';
 import { colors, radii, spacing } from '../../styles';
 
 const PIN_ID = 'favourite';
-const WINDOW_HEIGHT_FRACTION = 0.3;
+const WINDOW_HEIGHT_FRACTION = 0.27;
 
 interface ConfirmationMapProps {
   pin: Coordinates;

@@ -2,6 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useFormik } from 'formik';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { showToast } from '../../components/common';
 import { useDialogs } from '../../components/modals';
 import { useFailureToast } from '../../hooks/useFailureToast';
 import { MAX_LABEL_LENGTH } from '../../models/FavouriteLocation';
@@ -28,6 +29,7 @@ export interface AddFavouriteViewModel {
   search: PlaceSearch;
   form: ReturnType<typeof useFormik<FavouriteForm>>;
   choosePlace(choice: PlaceChoice): void;
+  saveForm(): void;
   setIsChoosingPlace(isChoosingPlace: boolean): void;
 }
 
@@ -95,10 +97,18 @@ export function useAddFavouriteViewModel({
     }
   }, [isSaved, navigation]);
 
+  function saveForm(): void {
+    // On a small phone, the field with the error can be out of view.
+    if (Object.keys(validateForm(form.values)).length > 0) {
+      showToast('A favourite needs a label and an address.');
+    }
+    form.submitForm();
+  }
+
   function choosePlace(choice: PlaceChoice): void {
     const suggestLabel = (place: PlaceChoice | null): string =>
       place?.placeName.slice(0, MAX_LABEL_LENGTH) ?? '';
-    const isLabelSuggested = ['', suggestLabel(lastChoice)].includes(form.values.label);
+    const isLabelSuggested = ['', suggestLabel(lastChoice)].includes(form.values.label.trim());
     form.setValues({
       label: isLabelSuggested ? suggestLabel(choice) : form.values.label,
       street: choice.isCurrentLocation ? form.values.street : '',
@@ -118,6 +128,7 @@ export function useAddFavouriteViewModel({
     search,
     form,
     choosePlace,
+    saveForm,
     setIsChoosingPlace,
   };
 }

@@ -84,10 +84,11 @@ function findSpanMatches(
   const exactMatches = index.findByKey(key).map(place => ({ place, start, end, isPartial: false }));
   if (start > 0 && index.exclusiveKeys.has(key)) {
     // In "Nowhere, Florida" the last word is the state, not the town of Florida in Uruguay.
-    const nextWord = tokens.at(end)?.word ?? '';
+    const laterWords = `${joinWords(tokens.slice(end))} `;
     return exactMatches.filter(
       ({ place }) =>
-        place.population >= MIN_NAMESAKE_POPULATION || place.region.keys.includes(nextWord),
+        place.population >= MIN_NAMESAKE_POPULATION ||
+        place.region.keys.some(regionKey => laterWords.startsWith(`${regionKey} `)),
     );
   }
   const partialMatches = listPrefixes(tokens, start, end)

@@ -83,7 +83,7 @@ export function readAddressTail(
     const city = position === match.end && !match.isPartial && findCity(match, position, matches);
     const restKeys = [joinWords(rest), rest.map(token => token.folded).join(' ')];
 
-    if (city && city.end - position > regionLength) {
+    if (city && city.end - position > Math.max(regionLength, exclusiveLength)) {
       tail.city = city.place;
       tail.regionTokenCount += city.end - position;
       position = city.end;
@@ -91,7 +91,8 @@ export function readAddressTail(
       tail.regionTokenCount += regionLength;
       position += regionLength;
     } else if (keys.some(key => restKeys.some(restKey => key.startsWith(restKey)))) {
-      tail.hasPartialRegion = true;
+      // "GA" is more likely Georgia than the start of Gateshead.
+      tail.hasPartialRegion = exclusiveLength === 0;
       position = tokens.length;
     } else if (isPostcodePart(rest[0], place, tail.postcodeTokens)) {
       tail.postcodeTokens.push(rest[0]);

@@ -6,6 +6,7 @@ import type { AddressMatch } from './Geocoder';
 import type { Place } from './placeData';
 import type { PlaceIndex } from './PlaceIndex';
 import { readAddressTail } from './readAddressTail';
+import { scoreReading } from './scoreReading';
 import { formatStreet } from './streets';
 import { joinWords, type Token, tokenize } from './tokenize';
 
@@ -15,26 +16,12 @@ const MAX_ZIP_DISTANCE_KM = 40;
 /** In a city this large, the centre of a ZIP code is nearer the address than the city's centre. */
 const MIN_ZIP_CENTERED_POPULATION = 30_000;
 const MIN_DISTINCT_DISTANCE_KM = 0.05;
-
-/** How well a reading explains the text, in the units of a place's prominence. */
-const SCORES = {
-  nameToken: 12,
-  regionToken: 12,
-  partialRegion: 5,
-  unfinishedName: -6,
-  shortenedName: -9,
-  /** After a street, "Venice" means the town, not Venice Beach or Venice Gardens. */
-  lengthenedTown: -4,
-  unknownToken: -10,
-  commaInName: -30,
-  noBoundary: -8,
-  foreignPostcode: 4,
-  matchingZipCode: 14,
-  distantZipCode: -6,
-  zipCodeAlone: 14,
-  /** Readings further than this below the best one are dropped, whatever their prominence. */
-  maxShortfall: 9,
-};
+/** Between the scores of a town's name alone and of a name with its state. */
+const ZIP_CODE_ALONE_SCORE = 14;
+/** Readings that score further than this below the best are dropped, whatever their prominence. */
+const MAX_SCORE_SHORTFALL = 9;
+/** Keeps Russell Gardens below Russell in the results for "Russell NY". */
+const SHORTENED_NAME_PROMINENCE_FACTOR = 0.25;
 
 interface Reading {
   textScore: number;
@@ -101,28 +88,14 @@ function readNameMatch(
   const usPostcode = hasZipCode ? zipCode.text : '';
   const postcode = isInUs ? usPostcode : typedPostcode;
   const town = tail.city?.name ?? place.town;
-  const scoredCounts: [number, number | boolean][] = [
-    [SCORES.nameToken, end - start],
-    [SCORES.regionToken, tail.regionTokenCount],
-    [SCORES.partialRegion, tail.hasPartialRegion],
-    [SCORES.unfinishedName, isPartial && end === tokens.length],
-    [SCORES.shortenedName, isPartial && end < tokens.length],
-    [
-      SCORES.lengthenedTown,
-      street !== '' && isPartial && (place.town !== '' || end < tokens.length),
-    ],
-    [SCORES.unknownToken, tail.unknownTokenCount],
-    [SCORES.commaInName, tokens.slice(start + 1, end).some(token => token.isAfterComma)],
-    [SCORES.noBoundary, !isAfterBoundary(tokens, start)],
-    [SCORES.foreignPostcode, !isInUs && postcode !== ''],
-    [SCORES.matchingZipCode, hasZipCode],
-    [SCORES.distantZipCode, hasTypedZipCode && !hasZipCode],
-  ];
+  const typedZipCodeStatus = hasZipCode ? 'matching' : 'distant';
+  const zipCodeStatus = hasTypedZipCode ? typedZipCodeStatus : 'none';
+  const isShortened = isPartial && end < tokens.length;
   const isZipCentered = hasZipCode && place.population >= MIN_ZIP_CENTERED_POPULATION;
   const address = formatAddress(place, { street, town, postcode });
   return {
-    textScore: scoredCounts.reduce((sum, [score, count]) => sum + score * Number(count), 0),
-    prominence: place.prominence,
+    textScore: scoreReading(index, tokens, { match, tail, street, postcode, zipCodeStatus }),
+    prominence: place.prominence * (isShortened ? SHORTENED_NAME_PROMINENCE_FACTOR : 1),
     hasZipCode,
     match: createMatch(place, address, street, isZipCentered ? zipCode : place),
   };
@@ -143,7 +116,7 @@ function readZipCode(query: Query): Reading | null {
   const street = readStreet(query, tokenIndex, place);
   const address = formatAddress(place, { street, postcode: zipCode.text });
   return {
-    textScore: SCORES.zipCodeAlone,
+    textScore: ZIP_CODE_ALONE_SCORE,
     prominence: 0,
     hasZipCode: true,
     match: createMatch(place, address, street, place.kind === 'beach' ? place : zipCode),
@@ -151,7 +124,7 @@ function readZipCode(query: Query): Reading | null {
 }
 
 function rankReadings(readings: Reading[]): AddressMatch[] {
-  const minScore = Math.max(...readings.map(({ textScore }) => textScore)) - SCORES.maxShortfall;
+  const minScore = Math.max(...readings.map(({ textScore }) => textScore)) - MAX_SCORE_SHORTFALL;
   const sortedReadings = readings
     .filter(({ textScore }) => textScore > 0 && textScore >= minScore)
     .sort((a, b) => b.textScore + b.prominence - (a.textScore + a.prominence));
@@ -175,7 +148,7 @@ export function searchPlaces(index: PlaceIndex, typedText: string): AddressMatch
   const matches = findNameMatches(index, tokens);
   const readings = matches.flatMap(match => readNameMatch(index, query, match, matches) ?? []);
   const hasTownForZipCode = readings.some(
-    ({ hasZipCode, textScore }) => hasZipCode && textScore > SCORES.zipCodeAlone,
+    ({ hasZipCode, textScore }) => hasZipCode && textScore > ZIP_CODE_ALONE_SCORE,
   );
   const zipReading = hasTownForZipCode ? null : readZipCode(query);
   return rankReadings(zipReading ? [...readings, zipReading] : readings);

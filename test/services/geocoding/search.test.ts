@@ -54,6 +54,12 @@ testFirstAddress('reads states, counties and countries', [
   ['Venice Italy', 'Venice, Veneto, Italy'],
   ['portland or', 'Portland, OR'],
   ['Atlantic Beach, Carteret County', 'Atlantic Beach, NC'],
+  ['Felton GA', 'Felton, GA'],
+  ['Westfield New York', 'Westfield, NY'],
+  ['9 Broadway Washington District of Columbia', '9 Broadway, Washington, DC'],
+  ['Midland PA', 'Midland, PA'],
+  ['Russell NY', 'Russell, NY'],
+  ['Kennington, Greater London', 'Kennington, Greater London, UK'],
   ['Bournemouth, Dorset', 'Bournemouth, UK'],
   ['Tramore, Co. Waterford', 'Tramore, Waterford, Ireland'],
   ['100 Main St, Washington, NC', '100 Main St, Washington, NC'],
@@ -70,6 +76,7 @@ testFirstAddress('keeps foreign postcodes', [
   ['12 central parade herne bay ct6 5jn', '12 Central Parade, Herne Bay, Kent CT6 5JN, UK'],
   ['Strandweg 1, 2586 JK Den Haag', 'Strandweg 1, 2586 JK Den Haag, South Holland, Netherlands'],
   ['Beach Rd, Beaumaris VIC 3193', 'Beach Rd, Beaumaris, VIC 3193, Australia'],
+  ['1 High St, Perth PH1 5JS', '1 High St, Perth PH1 5JS, UK'],
   ['Villers sur Mer 14640', '14640 Villers-sur-Mer, Normandy, France'],
 ]);
 
