@@ -11,7 +11,7 @@ const PAUSE_SEC = 10;
 const WALK_SEC = 7;
 
 /** The hand's sway, as a fraction of the view's width. */
-const SWAY_RATIO = 0.07;
+const SWAY_RATIO = 0.05;
 
 function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));

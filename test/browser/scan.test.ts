@@ -39,7 +39,7 @@ test('a tap on the picture passes between the controls and focuses the camera', 
   const phone = await openPhone({ controls: { cameraPermission: 'granted' } });
   await phone.page.getByRole('switch', { name: 'Torch' }).waitFor();
 
-  await phone.page.mouse.click(195, 400, { delay: 100 });
+  await phone.page.mouse.click(195, 400);
 
   expect(await phone.getEvents()).toContainEqual(expect.stringMatching(/^Focused at \d+, 400$/));
 });

@@ -27,7 +27,7 @@ export const scenarios: Scenario[] = [
       await captureState('torch-mute-focus');
       await phone.pressButton('How to find teeth');
       await captureState('help');
-      await phone.pressButton('Got it');
+      await phone.pressButton('Close');
       await phone.setControl('distance', '20 cm');
       await phone.pressButton('Record Video');
       await captureState('microphone');

@@ -11,7 +11,7 @@ import { colors, radii, spacing } from '../../styles';
 const BOX_PADDING = 10;
 const OUTLINE_WIDTH = 3;
 
-/** Room for "100%" at the largest text size. */
+/** Room for "99%" at the largest text size. */
 const LABEL_SLOT = { width: 80, height: 36 };
 
 function DetectionBox({ track, viewSize }: { track: Track; viewSize: FrameSize }): ReactNode {

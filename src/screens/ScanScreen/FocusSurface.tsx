@@ -1,10 +1,10 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { type GestureResponderEvent, Pressable, StyleSheet, View } from 'react-native';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import type { Camera, Point } from '../../services/scan/Camera';
 import { colors, radii } from '../../styles';
 
 const RING_SIZE = 72;
-const RING_DURATION_MS = 900;
+const RING_DURATION_MS = 1200;
 
 /** Covers the camera view and focuses where it is tapped. Autofocus needs no tap. */
 export function FocusSurface({ camera }: { camera: Camera }): ReactNode {
@@ -25,15 +25,15 @@ export function FocusSurface({ camera }: { camera: Camera }): ReactNode {
   }
 
   return (
-    <Pressable
+    <View
       testID="focus-surface"
       aria-hidden
-      tabIndex={-1}
-      onPressIn={focusAtTouch}
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={focusAtTouch}
       style={StyleSheet.absoluteFill}
     >
       {ringCentre && <View style={[styles.ring, { left: ringCentre.x, top: ringCentre.y }]} />}
-    </Pressable>
+    </View>
   );
 }
 

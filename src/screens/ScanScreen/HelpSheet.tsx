@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   AppText,
-  Button,
+  IconButton,
   type IconName,
   ListGroup,
   ListRow,
   Notice,
 } from '../../components/common';
+import { spacing } from '../../styles';
 
 const TIPS: { icon: IconName; title: string; detail: string }[] = [
   {
@@ -34,9 +36,12 @@ const TIPS: { icon: IconName; title: string; detail: string }[] = [
 export function HelpSheet({ onClose }: { onClose: () => void }): ReactNode {
   return (
     <>
-      <AppText role="heading" variant="subtitle" isCentered>
-        How to find teeth
-      </AppText>
+      <View style={styles.header}>
+        <AppText role="heading" variant="subtitle" style={styles.title}>
+          How to find teeth
+        </AppText>
+        <IconButton icon="close" label="Close" onPress={onClose} />
+      </View>
       <ListGroup>
         {TIPS.map(tip => (
           <ListRow key={tip.title} {...tip} />
@@ -46,7 +51,12 @@ export function HelpSheet({ onClose }: { onClose: () => void }): ReactNode {
         tone="warning"
         message="Keep away from cliffs and watch the rising tide. Check local rules: some parks forbid collecting."
       />
-      <Button label="Got it" onPress={onClose} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The button's touch area reaches into the sheet's padding.
+  header: { flexDirection: 'row', alignItems: 'center', marginVertical: -spacing.md },
+  title: { flex: 1 },
+});

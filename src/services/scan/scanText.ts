@@ -18,8 +18,9 @@ export function getRangeLabel(mode: ScanMode, units: Units): string {
   return RANGE_LABELS[units][mode];
 }
 
+/** Never "100%", which would promise a tooth. */
 export function formatConfidence(confidence: number): string {
-  return `${Math.round(confidence * 100)}%`;
+  return `${Math.min(99, Math.round(confidence * 100))}%`;
 }
 
 function getThirdIndex(fraction: number): number {

@@ -24,6 +24,12 @@ describe('a tooth in range', () => {
     expect(screen.getByText('94%')).toBeOnTheScreen();
   });
 
+  test('is never shown as certain', async () => {
+    await showTeeth(await renderScanningApp(), [createTooth({ confidence: 1 })]);
+
+    expect(screen.getByText('99%')).toBeOnTheScreen();
+  });
+
   test('is counted in the hint', async () => {
     await showTeeth(await renderScanningApp(), [createTooth({ y: 0.2 }), createTooth({ y: 0.7 })]);
 
