@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { latitudeSchema, longitudeSchema } from './Coordinates';
+import { type Coordinates, latitudeSchema, longitudeSchema } from './Coordinates';
 import { timestampSchema } from './timestamp';
 
 export const MIN_SIZE_MM = 1;
@@ -66,8 +66,6 @@ export const findSchema = v.pipe(
 
 export type Find = v.InferOutput<typeof findSchema>;
 
-export type LocatedFind = Find & { lat: number; lng: number };
-
-export function hasLocation(find: Find): find is LocatedFind {
+export function hasLocation(find: Find): find is Find & Coordinates {
   return find.lat !== null && find.lng !== null;
 }

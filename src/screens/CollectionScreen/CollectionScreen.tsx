@@ -36,7 +36,7 @@ export function CollectionScreen({ navigation }: TabScreenProps<'Collection'>): 
         return (
           <StatusView
             title="No finds yet — start scanning"
-            message="Teeth that you save appear here and on your map."
+            message="Each tooth that you save appears here, with its photos and a pin on your map."
           >
             <Button
               label="Go to Scan"

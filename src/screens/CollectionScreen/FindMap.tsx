@@ -2,13 +2,15 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, StatusView } from '../../components/common';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useNowMs } from '../../hooks/useNowMs';
 import { useServices } from '../../hooks/useServices';
 import { type Find, hasLocation } from '../../models/Find';
 import { formatFindPlace, formatFindSize } from '../../services/finds/findText';
 import { useAppSelector } from '../../store/hooks';
 import { selectUnits } from '../../store/settings/settingsSlice';
-import { spacing } from '../../styles';
-import { MapPreviewCard } from './MapPreviewCard';
+import { colors, radii, spacing } from '../../styles';
+import { MINUTE_MS } from '../../utils/time';
+import { FindRow } from './FindRow';
 
 interface FindMapProps {
   finds: Find[];
@@ -20,6 +22,7 @@ export function FindMap({ finds, onOpenFind, onUnavailable }: FindMapProps): Rea
   const { MapView } = useServices();
   const formatter = useFormatter();
   const units = useAppSelector(selectUnits);
+  const nowMs = useNowMs(MINUTE_MS);
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
   const locatedFinds = useMemo(() => finds.filter(hasLocation), [finds]);
@@ -61,12 +64,9 @@ export function FindMap({ finds, onOpenFind, onUnavailable }: FindMapProps): Rea
         </View>
       )}
       {selectedFind && (
-        <MapPreviewCard
-          find={selectedFind}
-          locatedFinds={locatedFinds}
-          onSelectFind={setSelectedId}
-          onOpenFind={onOpenFind}
-        />
+        <View style={styles.preview}>
+          <FindRow find={selectedFind} nowMs={nowMs} onPress={onOpenFind} />
+        </View>
       )}
     </View>
   );
@@ -74,5 +74,15 @@ export function FindMap({ finds, onOpenFind, onUnavailable }: FindMapProps): Rea
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  count: { position: 'absolute', top: spacing.md, left: spacing.lg, pointerEvents: 'none' },
+  count: { position: 'absolute', top: spacing.md, right: spacing.lg, pointerEvents: 'none' },
+  preview: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    // Clear of the Google logo, which the map's terms keep visible.
+    bottom: spacing.xxl + spacing.xs,
+    borderRadius: radii.card,
+    backgroundColor: colors.background,
+    boxShadow: `0 4px 16px -4px ${colors.scrim}`,
+  },
 });

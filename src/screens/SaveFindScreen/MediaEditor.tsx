@@ -41,12 +41,13 @@ export function MediaEditor({
 }: MediaEditorProps): ReactNode {
   const { items } = media;
   const height = Math.min(MAX_PREVIEW_HEIGHT, useWindowDimensions().height * 0.28);
-  const [chosenItem, setChosenItem] = useState<DraftMedia | null>(null);
+  const [chosenItem, setChosenItem] = useState<DraftMedia | undefined>(items[0]);
   const selectedItem = items.find(item => item === chosenItem) ?? items.at(-1);
-  const isAddDisabled = isDisabled || items.length >= MAX_MEDIA_COUNT;
+  const isAddDisabled = isDisabled || media.isAdding || items.length >= MAX_MEDIA_COUNT;
 
   function addMedia(type: DraftMedia['type']): void {
-    setChosenItem(null);
+    // Without a choice, the preview shows the newest item.
+    setChosenItem(undefined);
     media.addMedia(type);
   }
 

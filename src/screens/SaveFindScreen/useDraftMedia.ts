@@ -6,7 +6,7 @@ import { useServices } from '../../hooks/useServices';
 import { type CapturedMedia, MAX_VIDEO_DURATION_SEC } from '../../models/CapturedMedia';
 import { MAX_MEDIA_COUNT } from '../../models/Find';
 import { type DraftMedia, isStoredMedia } from '../../services/finds/writeFind';
-import { useMediaRequest } from './useMediaRequest';
+import { useMediaSourceMenu } from './useMediaSourceMenu';
 
 export interface DraftMediaList {
   items: DraftMedia[];
@@ -27,8 +27,8 @@ function isWithinDurationLimit({ durationSec }: CapturedMedia): boolean {
 }
 
 export function useDraftMedia(initialItems: DraftMedia[]): DraftMediaList {
-  const { files } = useServices();
-  const requestMedia = useMediaRequest();
+  const { files, mediaPicker } = useServices();
+  const chooseMediaSource = useMediaSourceMenu();
   const adding = useExclusiveTask(useFailureToast("Couldn't add that photo or video."));
   const [items, setItems] = useState(initialItems);
   const latestItems = useRef(items);
@@ -63,13 +63,24 @@ export function useDraftMedia(initialItems: DraftMedia[]): DraftMediaList {
     }
   }
 
+  async function addMedia(type: CapturedMedia['type']): Promise<void> {
+    const source = await chooseMediaSource(type);
+    if (source === null) {
+      return;
+    }
+    await adding.runTask(async () => {
+      const captures =
+        source === 'camera'
+          ? await mediaPicker.captureMedia(type)
+          : await mediaPicker.pickFromLibrary(type, MAX_MEDIA_COUNT - latestItems.current.length);
+      appendCaptures(captures);
+    });
+  }
+
   return {
     items,
     isAdding: adding.isRunning,
-    addMedia: type =>
-      adding.runTask(async () =>
-        appendCaptures(await requestMedia(type, MAX_MEDIA_COUNT - items.length)),
-      ),
+    addMedia,
     removeMedia: item => replaceItems(latestItems.current.filter(other => other !== item)),
     async waitForItems() {
       await adding.waitForTask();

@@ -1,6 +1,5 @@
 import { useDialogs } from '../../components/modals';
 import { type PermissionExplanation, usePermissionRequest } from '../../hooks/usePermissionRequest';
-import { useServices } from '../../hooks/useServices';
 import type { CapturedMedia } from '../../models/CapturedMedia';
 
 const MENUS = {
@@ -21,15 +20,14 @@ const MICROPHONE_EXPLANATION: PermissionExplanation = {
   message: 'Toothline uses the microphone only while you record a video.',
 };
 
-type RequestMedia = (type: CapturedMedia['type'], maxCount: number) => Promise<CapturedMedia[]>;
+type ChooseMediaSource = (type: CapturedMedia['type']) => Promise<'camera' | 'library' | null>;
 
-/** Returns a function that offers the camera or the library. Cancelling resolves no media. */
-export function useMediaRequest(): RequestMedia {
-  const { mediaPicker } = useServices();
+/** Returns a function that offers the camera or the library. It resolves null without a usable one. */
+export function useMediaSourceMenu(): ChooseMediaSource {
   const { chooseOption } = useDialogs();
   const requestPermission = usePermissionRequest();
 
-  return async (type, maxCount) => {
+  return async type => {
     const source = await chooseOption<'camera' | 'library'>({
       title: MENUS[type].title,
       options: [
@@ -37,15 +35,15 @@ export function useMediaRequest(): RequestMedia {
         { value: 'library', title: 'Choose from library', icon: 'image-multiple-outline' },
       ],
     });
-    if (source === 'library') {
-      return mediaPicker.pickFromLibrary(type, maxCount);
+    if (source !== 'camera') {
+      return source;
     }
-    if (source === null || (await requestPermission('camera', CAMERA_EXPLANATION)) !== 'granted') {
-      return [];
+    if ((await requestPermission('camera', CAMERA_EXPLANATION)) !== 'granted') {
+      return null;
     }
     if (type === 'video') {
       await requestPermission('microphone', MICROPHONE_EXPLANATION);
     }
-    return mediaPicker.captureMedia(type);
+    return source;
   };
 }
