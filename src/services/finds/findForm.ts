@@ -13,7 +13,7 @@ export interface FindFormValues {
 
 export type FindFormErrors = Partial<Record<keyof FindFormValues, string>>;
 
-export interface FindForm {
+interface FindForm {
   initialValues: FindFormValues;
   validateValues(values: FindFormValues): FindFormErrors;
   /** `values` must be valid. `defaultPlaceName` applies if the user typed none. */
