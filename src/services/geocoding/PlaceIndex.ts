@@ -24,7 +24,7 @@ const ZIP_WIDTH = sumWidths(ZIP_FIELD_WIDTHS);
 const MIN_KEY_CHARACTER = ' ';
 const MAX_KEY_CHARACTER = '~';
 
-export interface ZipCode extends Coordinates {
+interface ZipCode extends Coordinates {
   place: Place;
 }
 

@@ -33,7 +33,7 @@ const DISTINCTIVE_POSTCODES: Partial<Record<string, RegExp>> = {
 };
 
 /** A name match with the text around it. */
-export interface ParsedAddress {
+interface ParsedAddress {
   match: NameMatch;
   tail: AddressTail;
   street: string;

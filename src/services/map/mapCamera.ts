@@ -21,7 +21,7 @@ export interface MapSize {
 }
 
 /** Web Mercator pixels from the world's north-west corner. */
-export interface MapPoint {
+interface MapPoint {
   x: number;
   y: number;
 }

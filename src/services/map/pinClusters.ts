@@ -34,7 +34,7 @@ export interface VisibleMarkers {
   clusters: PinCluster[];
 }
 
-export interface PinIndex {
+interface PinIndex {
   getVisibleMarkers(camera: MapCamera, size: MapSize): VisibleMarkers;
 }
 
