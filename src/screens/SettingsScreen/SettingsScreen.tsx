@@ -33,7 +33,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
           <ListRow
             icon="information-outline"
             title="About"
-            detail="Accuracy, privacy, credits and licences"
+            detail="Accuracy, privacy and credits"
             onPress={() => navigation.navigate('About')}
           />
         </ListGroup>

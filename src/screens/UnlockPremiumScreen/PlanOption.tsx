@@ -42,12 +42,14 @@ export function PlanOption({
         color={isSelected ? 'primary' : 'textSecondary'}
       />
       <View style={styles.texts}>
-        <View style={styles.name}>
-          <AppText variant="bodyStrong">{name}</AppText>
-          {saving !== null && <Badge text={saving} />}
-        </View>
+        <AppText variant="bodyStrong">{name}</AppText>
         <AppText variant="bodyStrong">{`${plan.displayPrice} / ${shortUnit}`}</AppText>
       </View>
+      {saving !== null && (
+        <View style={styles.saving}>
+          <Badge text={saving} />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -59,7 +61,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md,
     borderRadius: radii.card,
     borderWidth: 2,
     borderColor: colors.surface,
@@ -74,5 +76,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  name: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  saving: { position: 'absolute', top: -spacing.lg, right: spacing.md },
 });

@@ -65,7 +65,7 @@ export function PlanPicker({ viewModel }: { viewModel: UnlockPremiumViewModel })
         onPress={() => store.purchase(selectedPlan.productId)}
       />
       <AppText variant="caption" color="textSecondary" isCentered>
-        {`Renews at ${selectedPlan.displayPrice} every ${PERIOD_TEXTS[selectedPlan.period].unit} until you cancel in the store, at least 24 hours before the next renewal.`}
+        {`Renews at ${selectedPlan.displayPrice} every ${PERIOD_TEXTS[selectedPlan.period].unit} until you cancel in the store, at least 24 hours ahead.`}
       </AppText>
     </>
   );

@@ -20,8 +20,10 @@ export function PremiumHero({ title, subtitle, isCelebrating }: PremiumHeroProps
   const units = useAppSelector(selectUnits);
   const { height } = useWindowDimensions();
   const ringsSize = height * (isCelebrating ? 0.24 : 0.14);
+  // A no-break space keeps the unit beside its number in large text.
+  const range = getRangeLabel('premium', units).replace(' ', '\u00a0');
   const benefits = [
-    `Wide range, up to ${getRangeLabel('premium', units)}`,
+    `Wide range, up to ${range}`,
     'No time limit',
     `${FAVOURITE_LIMITS.subscriber} favourite beaches`,
   ];

@@ -67,5 +67,10 @@ export function UnlockPremiumScreen({ route }: RootScreenProps<'UnlockPremium'>)
 const styles = StyleSheet.create({
   page: { flex: 1 },
   content: { flexGrow: 1 },
-  offers: { gap: spacing.sm, padding: spacing.lg, backgroundColor: colors.background },
+  offers: {
+    gap: spacing.sm,
+    padding: spacing.lg,
+    paddingTop: spacing.xl,
+    backgroundColor: colors.background,
+  },
 });

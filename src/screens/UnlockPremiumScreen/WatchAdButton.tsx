@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { AppText, Badge, Icon, Touchable } from '../../components/common';
+import { AppText, Icon, Touchable } from '../../components/common';
 import { usePremiumStatus } from '../../hooks/usePremiumStatus';
 import { AD_UNLOCK_MINUTES, AD_UNLOCKS_PER_DAY } from '../../services/entitlement/entitlementRules';
 import { colors, radii, spacing } from '../../styles';
@@ -39,7 +39,9 @@ export function WatchAdButton({ ad, isBusy }: { ad: RewardedAd; isBusy: boolean 
           <AppText variant="bodyStrong" color="primary" isCentered>
             {TITLE}
           </AppText>
-          <Badge text={countText} tone="primary" />
+          <AppText variant="captionStrong" color="textSecondary">
+            {countText}
+          </AppText>
         </View>
       </Touchable>
       <AppText variant="caption" color="textSecondary" isCentered>
