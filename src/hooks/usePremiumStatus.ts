@@ -4,7 +4,7 @@ import { selectIsSubscribed } from '../store/entitlement/entitlementSlice';
 import { useAppSelector } from '../store/hooks';
 import { useServices } from './useServices';
 
-export interface PremiumStatus {
+interface PremiumStatus {
   isPremium: boolean;
   /** When the running ad unlock ends. Null for subscribers and for free users. */
   adUnlockEndMs: number | null;

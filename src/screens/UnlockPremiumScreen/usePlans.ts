@@ -3,8 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { type Plan, STORE_TIMEOUT_MS } from '../../services/billing/Billing';
 
-export type PlansState =
-  { status: 'loading' } | { status: 'failed' } | { status: 'ready'; plans: Plan[] };
+type PlansState = { status: 'loading' } | { status: 'failed' } | { status: 'ready'; plans: Plan[] };
 
 /** Loads the store's plans, dearest first, which puts the yearly plan on top. */
 export function usePlans(): { plansState: PlansState; loadPlans(): void } {
