@@ -27,7 +27,7 @@ const TERMS: LegalDocument = {
     },
     {
       heading: 'When Premium ends',
-      text: 'You keep every find. Favourites beyond the first still show their tides and can be deleted, but not edited.',
+      text: 'You keep every find. Favourites beyond the first still show their tides and can be deleted, but they cannot be edited and send no reminders.',
     },
     {
       heading: 'Ad unlocks',
