@@ -4,7 +4,7 @@ import { getBaseName } from '../../src/services/backup/backupFormat';
 import type { ZipArchiver, ZipEntry } from '../../src/services/backup/ZipArchiver';
 import type { MemoryWorkspace } from './MemoryWorkspace';
 
-/** Real zips, in memory. Unlike the phone's libraries, fflate checks no CRC and has no ZIP64 writer. */
+/** Real zips, in memory. Unlike the phone's libraries, fflate verifies no checksum. */
 export function createFflateArchiver(workspace: MemoryWorkspace): ZipArchiver {
   return {
     async createZip(zipPath, { workPaths, documentPaths }, { signal, onProgress }) {

@@ -9,14 +9,12 @@ export function FindsGate({ children }: { children: ReactNode }): ReactNode {
   const dispatch = useAppDispatch();
   switch (useAppSelector(selectFindsStatus)) {
     case 'loading':
-      return (
-        <StatusView title="Opening your collection" message="This takes a moment." isLoading />
-      );
+      return <StatusView title="Opening your collection" message="One moment…" isLoading />;
     case 'failed':
       return (
         <StatusView
           icon="alert-circle-outline"
-          title="Couldn't open your collection"
+          title="Couldn't open your finds"
           message="Backing up and restoring need all of your finds."
         >
           <Button label="Retry" onPress={() => dispatch(loadFinds())} />

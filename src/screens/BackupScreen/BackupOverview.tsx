@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { CountRow } from '../../components/backup/CountRow';
 import { SummaryCard } from '../../components/backup/SummaryCard';
@@ -11,6 +10,7 @@ import {
   StatusView,
 } from '../../components/common';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLeaveToTab } from '../../hooks/useLeaveToTab';
 import { formatBackupDate, formatBytes } from '../../services/backup/backupText';
 import { DamagedRecordsNotice } from './DamagedRecordsNotice';
 import { useBackupOverview } from './useBackupOverview';
@@ -34,13 +34,13 @@ function LastBackupCard(props: { lastBackupAt: string | null; changedCount: numb
       icon={changedCount === 0 ? 'shield-check-outline' : 'shield-alert-outline'}
       label="Last backup"
       title={formatBackupDate(lastBackupAt, formatter)}
-      detail={`${changes} saved or edited since ${formatter.formatTime(Date.parse(lastBackupAt))} that day.`}
+      detail={`${changes} saved or edited since then.`}
     />
   );
 }
 
 export function BackupOverview({ onStart }: { onStart: () => void }): ReactNode {
-  const navigation = useNavigation();
+  const leaveToTab = useLeaveToTab();
   const formatter = useFormatter();
   const overview = useBackupOverview();
   const { findCount, favouriteCount, damagedRecordCount, mediaBytes } = overview;
@@ -51,11 +51,7 @@ export function BackupOverview({ onStart }: { onStart: () => void }): ReactNode 
         title="Nothing to back up yet"
         message="Once you have saved a find or a favourite beach, you can keep a copy of it in one file."
       >
-        <Button
-          label="Go to Scan"
-          icon="line-scan"
-          onPress={() => navigation.navigate('ScanTab')}
-        />
+        <Button label="Go to Scan" icon="line-scan" onPress={() => leaveToTab('ScanTab')} />
       </StatusView>
     );
   }

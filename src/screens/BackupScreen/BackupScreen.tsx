@@ -35,7 +35,7 @@ export function BackupScreen(): ReactNode {
 
   return (
     <Screen statusBar="dark">
-      <NavigationBar title="Back up collection" />
+      <NavigationBar title="Backup" />
       <FindsGate>{renderStep()}</FindsGate>
     </Screen>
   );

@@ -9,9 +9,9 @@ export function RestoreIntroduction({ onChooseFile }: { onChooseFile: () => void
     >
       <SummaryCard
         icon="backup-restore"
-        label="From iPhone or Android"
+        label="From any phone"
         title="Bring your finds back"
-        detail="Choose the zip file that Back up collection made."
+        detail="Choose the zip file of a Toothline backup."
       />
       <ListGroup title="How it works">
         <ListRow

@@ -23,7 +23,11 @@ export function RestorePreviewView({
   const date = formatBackupDate(backup.createdAt, formatter);
   const time = formatter.formatTime(Date.parse(backup.createdAt));
   const mediaCount = backup.finds.reduce((sum, find) => sum + find.media.length, 0);
-  const favourites = formatter.formatCount(backup.favourites.length, 'favourite');
+  const favourites = formatter.formatCount(
+    backup.favourites.length,
+    'favourite beach',
+    'favourite beaches',
+  );
   return (
     <ScrollLayout
       footer={
@@ -39,7 +43,7 @@ export function RestorePreviewView({
         icon="folder-zip-outline"
         label={`${date}, ${time}`}
         title={formatter.formatCount(backup.finds.length, 'find')}
-        detail={`${formatMediaCount(mediaCount, formatter)}, ${favourites}`}
+        detail={`${formatMediaCount(mediaCount, formatter)}\n${favourites}`}
       />
       {!hasChanges && <Notice message="This backup has no finds or favourites to add." />}
       <PlanDetails title="Compared with this phone" backup={backup} plan={plan} />

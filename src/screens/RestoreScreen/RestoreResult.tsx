@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { SummaryCard } from '../../components/backup/SummaryCard';
 import { Button, ScrollLayout } from '../../components/common';
+import { useLeaveToTab } from '../../hooks/useLeaveToTab';
 import type { RestorePreview } from '../../store/backup/restoreThunks';
 import { PlanDetails } from './PlanDetails';
 
@@ -10,18 +10,16 @@ interface RestoreResultProps extends RestorePreview {
 }
 
 export function RestoreResult({ backup, plan, hasAppliedSettings }: RestoreResultProps): ReactNode {
-  const navigation = useNavigation();
-
-  function openCollection(): void {
-    if (navigation.isFocused()) {
-      navigation.goBack();
-      navigation.navigate('CollectionTab');
-    }
-  }
-
+  const leaveToTab = useLeaveToTab();
   return (
     <ScrollLayout
-      footer={<Button label="View collection" icon="view-grid-outline" onPress={openCollection} />}
+      footer={
+        <Button
+          label="View collection"
+          icon="view-grid-outline"
+          onPress={() => leaveToTab('CollectionTab')}
+        />
+      }
     >
       <SummaryCard
         icon="check-bold"
@@ -30,7 +28,7 @@ export function RestoreResult({ backup, plan, hasAppliedSettings }: RestoreResul
         detail={
           hasAppliedSettings
             ? 'Your settings were restored too.'
-            : 'Your settings are as they were.'
+            : 'Your settings were not changed.'
         }
       />
       <PlanDetails title="From the backup" backup={backup} plan={plan} />

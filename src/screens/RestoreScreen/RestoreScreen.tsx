@@ -56,7 +56,7 @@ export function RestoreScreen(): ReactNode {
 
   return (
     <Screen statusBar="dark">
-      <NavigationBar title="Restore from backup" />
+      <NavigationBar title="Restore" />
       <FindsGate>{renderStep()}</FindsGate>
     </Screen>
   );

@@ -82,7 +82,7 @@ export function useRestoreViewModel(): RestoreViewModel {
   function cancelRestore(): void {
     cancelTask();
     setState({ step: 'introduction' });
-    showToast('Restore stopped. None of your finds were lost.');
+    showToast('Restore stopped');
   }
 
   return { state, percent: percent ?? 0, chooseFile, startRestore, cancelRestore };

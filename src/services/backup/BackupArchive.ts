@@ -2,9 +2,9 @@ import { isDiskFullError } from '../media/isDiskFullError';
 import { assertNotAborted, BackupError } from './BackupError';
 import { getBaseName, MANIFEST_NAME, MAX_JSON_BYTES } from './backupFormat';
 import type { BackupServices } from './BackupServices';
-import type { PickedZip } from './ZipPicker';
 import { assertFreeSpace } from './workDirectory';
 import type { TaskOptions, ZipEntry } from './ZipArchiver';
+import type { PickedZip } from './ZipPicker';
 
 /** An absolute path, a drive letter, a ".." segment or a NUL character. */
 const UNSAFE_PATH_PATTERN = /^[/\\]|^[a-z]:|(^|[/\\])\.\.([/\\]|$)|\0/i;

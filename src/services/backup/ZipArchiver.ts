@@ -11,7 +11,7 @@ export interface ZipEntry {
   isEncrypted: boolean;
 }
 
-export interface ZipSources {
+interface ZipSources {
   workPaths: string[];
   documentPaths: string[];
 }

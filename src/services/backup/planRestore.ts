@@ -4,7 +4,7 @@ import type { StoredFinds } from '../finds/findRecords';
 import { getBaseName } from './backupFormat';
 import type { Backup } from './readBackup';
 
-export interface PhoneContents extends StoredFinds {
+interface PhoneContents extends StoredFinds {
   mediaPaths: string[];
   favourites: FavouriteLocation[];
   favouriteLimit: number;
