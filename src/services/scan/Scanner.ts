@@ -24,7 +24,7 @@ const MAX_LEAD_MS = 250;
 
 const NO_TRACKS: Track[] = [];
 
-export interface ScanOptions extends DetectionOptions {
+interface ScanOptions extends DetectionOptions {
   camera: Pick<Camera, 'readFrame'>;
   session: DetectorSession;
   viewSize: FrameSize;

@@ -2,7 +2,7 @@ import type { Box } from '../../models/Detection';
 import type { FrameSize } from '../detection';
 import { CAMERA_FRAME_SIZE } from './Camera';
 
-export interface Rectangle extends FrameSize {
+interface Rectangle extends FrameSize {
   left: number;
   top: number;
 }
