@@ -6,7 +6,7 @@ const PLACES = {
   folly: { placeName: 'Folly Beach, SC', lat: 32.6542, lng: -79.9391 },
   edisto: { placeName: 'Edisto Beach State Park, SC', lat: 32.5033, lng: -80.2969 },
   caspersen: { placeName: 'Caspersen Beach, FL', lat: 27.0573, lng: -82.4429 },
-  amelia: { placeName: 'Fernandina Beach, FL', lat: 30.6697, lng: -81.4282 },
+  mcfaddin: { placeName: 'McFaddin Beach, TX', lat: 29.6667, lng: -94.0742 },
   calvert: { placeName: 'Calvert Cliffs State Park, MD', lat: 38.4033, lng: -76.4083 },
   unknown: { placeName: null, lat: null, lng: null },
 };
@@ -20,7 +20,7 @@ const SAMPLES: Sample[] = [
   ['caspersen', null, ['photo'], 'Measure it at home.'],
   ['caspersen', 44, ['photo', 'photo'], 'Mako? The root is complete.'],
   ['caspersen', 14, ['photo'], ''],
-  ['amelia', 27.5, ['photo'], 'North of the jetty, the morning after a storm.'],
+  ['mcfaddin', 27.5, ['photo'], 'The morning after a storm.'],
   ['unknown', 19, ['photo'], "From Grandad's jar."],
   ['calvert', 36, ['photo'], 'Sand tiger, with both cusplets.'],
   ['calvert', 9, ['photo'], ''],

@@ -30,7 +30,7 @@ export const scenarios: Scenario[] = [
       await phone.waitForText('No finds yet');
       await captureState('empty');
       await openCollection(phone, 'addSampleFinds');
-      await phone.waitForText('12 finds');
+      await phone.waitForText(/12\sfinds/);
       await captureState('full');
       await phone.pressButton('Sort by Date');
       await captureState('sort-menu');
@@ -69,7 +69,7 @@ export const scenarios: Scenario[] = [
       await phone.pressButton(/^27.5 mm/);
       await captureState('preview');
       await openCollection(phone, 'addManyFinds');
-      await phone.waitForText('5,000 finds');
+      await phone.waitForText(/5,000\sfinds/);
       await chooseLayout(phone, 'Map');
       await phone.waitForText('finds without a location');
       await captureState('thousands');
@@ -132,9 +132,10 @@ export const scenarios: Scenario[] = [
       await phone.pressButton('Choose from library');
       await phone.pressButton('Use current location');
       await phone.waitForText('No GPS signal');
-      await phone.pressButton(/^Date and time/);
       await captureState('video-no-signal');
       await phone.pressButton(/^Date and time/);
+      await captureState('date-picker');
+      await phone.pressButton('Done');
       await phone.setControl('mediaPicker', 'ten samples');
       await addFromLibrary(phone, 'Add photo');
       await phone.fillField('Place', LONG_PLACE_NAME);

@@ -34,10 +34,7 @@ export function CollectionScreen({ navigation }: TabScreenProps<'Collection'>): 
         );
       case 'empty':
         return (
-          <StatusView
-            title="No finds yet — start scanning"
-            message="Each tooth that you save appears here, with its photos and a pin on your map."
-          >
+          <StatusView title="No finds yet — start scanning" message="Saved teeth will appear here.">
             <Button
               label="Go to Scan"
               icon="line-scan"

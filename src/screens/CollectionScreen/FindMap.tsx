@@ -74,7 +74,7 @@ export function FindMap({ finds, onOpenFind, onUnavailable }: FindMapProps): Rea
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  count: { position: 'absolute', top: spacing.md, right: spacing.lg, pointerEvents: 'none' },
+  count: { position: 'absolute', top: spacing.md, left: spacing.lg, pointerEvents: 'none' },
   preview: {
     position: 'absolute',
     left: spacing.lg,

@@ -29,7 +29,7 @@ const EXPLANATION: PermissionExplanation = {
   icon: 'map-marker-distance',
   title: 'Sort by distance?',
   message:
-    'Toothline uses your location to put the nearest finds first. Without it, places go A–Z.',
+    'Toothline uses your location to put the nearest finds first. Without it, they go by place name.',
 };
 
 type Origin = Coordinates | 'locating' | 'off' | 'failed';

@@ -27,11 +27,7 @@ export function DateField({ timeMs, nowMs, isExpanded, onPress }: DateFieldProps
         style={[styles.box, isExpanded && styles.expanded]}
       >
         <AppText style={styles.text}>{text}</AppText>
-        <Icon
-          name={isExpanded ? 'chevron-up' : 'calendar-blank-outline'}
-          size={20}
-          color="textSecondary"
-        />
+        <Icon name="calendar-blank-outline" size={20} color="textSecondary" />
       </Touchable>
     </View>
   );

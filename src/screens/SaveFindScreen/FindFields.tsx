@@ -1,15 +1,18 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText, Icon, TextField } from '../../components/common';
-import { useNowMs } from '../../hooks/useNowMs';
-import { useServices } from '../../hooks/useServices';
 import { MAX_NOTE_LENGTH } from '../../models/Find';
 import { SIZE_UNITS } from '../../services/finds/toothSize';
 import { spacing } from '../../styles';
-import { MINUTE_MS } from '../../utils/time';
 import { DateField } from './DateField';
 import { LocationRow } from './LocationRow';
 import type { SaveFindViewModel } from './useSaveFindViewModel';
+
+interface FindFieldsProps extends SaveFindViewModel {
+  nowMs: number;
+  isPickerOpen: boolean;
+  setIsPickerOpen: (isOpen: boolean) => void;
+}
 
 export function FindFields({
   formik,
@@ -17,12 +20,12 @@ export function FindFields({
   location,
   units,
   isSaving,
-}: SaveFindViewModel): ReactNode {
-  const { DateTimePicker } = useServices();
-  const nowMs = useNowMs(MINUTE_MS);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  nowMs,
+  isPickerOpen,
+  setIsPickerOpen,
+}: FindFieldsProps): ReactNode {
   const { values, errors, touched } = formik;
-  const timeMs = Date.parse(values.createdAt);
+  const sharedProps = { readOnly: isSaving, onFocus: () => setIsPickerOpen(false) };
   const sizeError = touched.size ? errors.size : undefined;
 
   return (
@@ -32,7 +35,7 @@ export function FindFields({
           label="Place"
           placeholder="Beach or town"
           autoCapitalize="words"
-          readOnly={isSaving}
+          {...sharedProps}
           value={values.placeName ?? defaultPlaceName ?? ''}
           error={errors.placeName}
           accessory={<Icon name="pencil-outline" size={20} color="textSecondary" />}
@@ -40,52 +43,40 @@ export function FindFields({
         />
         <LocationRow {...location} />
       </View>
-      <View style={styles.group}>
-        <View style={styles.row}>
-          <View style={styles.size}>
-            <TextField
-              label="Size (optional)"
-              // Fractions of an inch need a space and a slash, which the decimal pad lacks.
-              keyboardType={units === 'imperial' ? 'numbers-and-punctuation' : 'decimal-pad'}
-              autoCorrect={false}
-              readOnly={isSaving}
-              value={values.size}
-              accessibilityHint={units === 'imperial' ? 'In inches' : 'In millimetres'}
-              error={sizeError}
-              accessory={<AppText color="textSecondary">{SIZE_UNITS[units]}</AppText>}
-              onChangeText={formik.handleChange('size')}
-              onBlur={() => formik.setFieldTouched('size')}
-            />
-          </View>
-          <View style={sizeError === undefined ? styles.date : styles.wrappedDate}>
-            <DateField
-              timeMs={timeMs}
-              nowMs={nowMs}
-              isExpanded={isPickerOpen}
-              onPress={() => {
-                Keyboard.dismiss();
-                setIsPickerOpen(!isPickerOpen);
-              }}
-            />
-          </View>
-        </View>
-        {isPickerOpen && (
-          <DateTimePicker
-            initialTimeMs={timeMs}
-            maxTimeMs={Math.max(nowMs, timeMs)}
-            onChange={pickedMs =>
-              formik.setFieldValue('createdAt', new Date(pickedMs).toISOString())
-            }
-            onClose={() => setIsPickerOpen(false)}
+      <View style={styles.row}>
+        <View style={styles.size}>
+          <TextField
+            label="Size (optional)"
+            // Fractions of an inch need a space and a slash, which the decimal pad lacks.
+            keyboardType={units === 'imperial' ? 'numbers-and-punctuation' : 'decimal-pad'}
+            autoCorrect={false}
+            {...sharedProps}
+            value={values.size}
+            accessibilityHint={units === 'imperial' ? 'In inches' : 'In millimetres'}
+            error={sizeError}
+            accessory={<AppText color="textSecondary">{SIZE_UNITS[units]}</AppText>}
+            onChangeText={formik.handleChange('size')}
+            onBlur={() => formik.setFieldTouched('size')}
           />
-        )}
+        </View>
+        <View style={sizeError === undefined ? styles.date : styles.wrappedDate}>
+          <DateField
+            timeMs={Date.parse(values.createdAt)}
+            nowMs={nowMs}
+            isExpanded={isPickerOpen}
+            onPress={() => {
+              Keyboard.dismiss();
+              setIsPickerOpen(!isPickerOpen);
+            }}
+          />
+        </View>
       </View>
       <View style={styles.note}>
         <TextField
           label="Note"
           placeholder="Species, tide, who was with you…"
           multiline
-          readOnly={isSaving}
+          {...sharedProps}
           value={values.note}
           error={errors.note}
           onChangeText={formik.handleChange('note')}
@@ -101,7 +92,6 @@ export function FindFields({
 }
 
 const styles = StyleSheet.create({
-  group: { gap: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.lg },
   size: { flexGrow: 1, flexBasis: 120 },
   // The date takes its own line when it does not fit, or to give the size's error the full width.

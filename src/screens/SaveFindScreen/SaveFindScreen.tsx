@@ -1,7 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Button, NavigationBar, Notice, Screen, ScrollLayout } from '../../components/common';
+import { useNowMs } from '../../hooks/useNowMs';
+import { useServices } from '../../hooks/useServices';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { FindFormErrors } from '../../services/finds/findForm';
+import { MINUTE_MS } from '../../utils/time';
 import { FindFields } from './FindFields';
 import { MediaEditor } from './MediaEditor';
 import { useSaveFindViewModel } from './useSaveFindViewModel';
@@ -13,12 +16,29 @@ function describeInvalidField(errors: FindFormErrors): string | undefined {
 }
 
 export function SaveFindScreen(props: RootScreenProps<'SaveFind'>): ReactNode {
+  const { DateTimePicker } = useServices();
+  const nowMs = useNowMs(MINUTE_MS);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const viewModel = useSaveFindViewModel(props);
   const { isEditing, formik, saveError } = viewModel;
   const problem =
     saveError ?? (formik.submitCount > 0 ? describeInvalidField(formik.errors) : undefined);
 
-  const footer = (
+  const timeMs = Date.parse(formik.values.createdAt);
+
+  // Like a keyboard, the picker opens at the bottom, where it is visible at any scroll position.
+  const pickerFooter = (
+    <>
+      <DateTimePicker
+        initialTimeMs={timeMs}
+        maxTimeMs={Math.max(nowMs, timeMs)}
+        onChange={pickedMs => formik.setFieldValue('createdAt', new Date(pickedMs).toISOString())}
+        onClose={() => setIsPickerOpen(false)}
+      />
+      <Button label="Done" variant="outline" onPress={() => setIsPickerOpen(false)} />
+    </>
+  );
+  const saveFooter = (
     <>
       {problem !== undefined && <Notice tone="error" message={problem} />}
       <Button
@@ -31,13 +51,18 @@ export function SaveFindScreen(props: RootScreenProps<'SaveFind'>): ReactNode {
   return (
     <Screen statusBar="dark">
       <NavigationBar title={isEditing ? 'Edit find' : 'Save find'} dismissal="close" />
-      <ScrollLayout footer={footer}>
+      <ScrollLayout footer={isPickerOpen ? pickerFooter : saveFooter}>
         <MediaEditor
           media={viewModel.media}
           detectionConfidence={viewModel.detectionConfidence}
           isDisabled={viewModel.isSaving}
         />
-        <FindFields {...viewModel} />
+        <FindFields
+          {...viewModel}
+          nowMs={nowMs}
+          isPickerOpen={isPickerOpen}
+          setIsPickerOpen={setIsPickerOpen}
+        />
       </ScrollLayout>
     </Screen>
   );

@@ -6,6 +6,8 @@ import type { Formatter } from '../formatting/createFormatter';
 import { formatTimer } from '../formatting/formatDuration';
 import { formatSize } from './toothSize';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** Always with a decimal point, as map apps expect. Five places are about one metre. */
 export function formatCoordinates({ lat, lng }: Coordinates): string {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
@@ -34,7 +36,7 @@ export function formatFindPlace(find: Find): string {
   return find.placeName ?? (hasLocation(find) ? 'Unnamed place' : 'No location');
 }
 
-/** "47 finds · largest 58 mm · 4 beaches". */
+/** "47 finds · largest 58 mm · 4 beaches", which wraps only between totals. */
 export function formatTotals(finds: Find[], units: Units, formatter: Formatter): string {
   const largestMm = finds.reduce((largest, find) => Math.max(largest, find.sizeMm ?? 0), 0);
   const placeNames = new Set(finds.map(find => find.placeName?.toLowerCase()));
@@ -44,7 +46,8 @@ export function formatTotals(finds: Find[], units: Units, formatter: Formatter):
     largestMm > 0 && `largest ${formatSize(largestMm, units, formatter)}`,
     placeNames.size > 0 && formatter.formatCount(placeNames.size, 'beach', 'beaches'),
   ]
-    .filter(Boolean)
+    .filter(total => total !== false)
+    .map(total => total.replaceAll(' ', NO_BREAK_SPACE))
     .join(' · ');
 }
 

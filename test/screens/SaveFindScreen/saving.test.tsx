@@ -118,7 +118,7 @@ test('the picked date and time are saved', async () => {
 
   await pressButton(/^Date and time/);
   fireEvent(screen.getByTestId('date-time-picker'), 'change', Date.parse('2026-07-04T12:00:00Z'));
-  await advanceTime(0);
+  await pressButton('Done');
   await submitFindForm();
 
   expect(await readStoredFinds(services)).toMatchObject([
