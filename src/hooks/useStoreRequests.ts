@@ -1,7 +1,12 @@
 import pTimeout from 'p-timeout';
 import { useRef, useState } from 'react';
+import { showToast } from '../components/common';
 import { STORE_TIMEOUT_MS } from '../services/billing/Billing';
-import { getFailureOutcome, type StoreOutcome } from '../services/billing/storeMessages';
+import {
+  getFailureOutcome,
+  STORE_MESSAGES,
+  type StoreOutcome,
+} from '../services/billing/storeMessages';
 import { purchasePlan, restoreSubscription } from '../store/entitlement/entitlementThunks';
 import { useAppDispatch } from '../store/hooks';
 import { useServices } from './useServices';
@@ -14,6 +19,13 @@ export interface StoreRequests {
   purchase(productId: string): void;
   restore(): void;
   manageSubscription(): void;
+}
+
+export function showOutcomeToast(outcome: StoreOutcome): void {
+  const message = STORE_MESSAGES[outcome];
+  if (message !== null) {
+    showToast(message.text, message.isError ? 'danger' : 'info');
+  }
 }
 
 /** Runs one store request at a time. After `timeout`, `onOutcome` also gets the late outcome. */

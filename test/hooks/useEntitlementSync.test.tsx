@@ -147,11 +147,14 @@ describe('a subscription', () => {
     expect(isPremium()).toBe(expected);
   });
 
-  test('is not cancelled by an answer that predates its purchase', async () => {
+  test.each([
+    ['purchase', undefined],
+    ['renewal', buildSubscription(START_TIME_MS - DAY_MS)],
+  ])('is not cancelled by an answer that predates its %s', async (_, storedEntitlement) => {
     jest
       .spyOn(services.billing, 'getEntitlement')
       .mockImplementation(() => new Promise(resolve => setTimeout(resolve, 5000, null)));
-    const { isPremium } = await launch();
+    const { isPremium } = await launch(storedEntitlement);
 
     services.billing.purchase('toothline_premium_monthly');
     await advanceTime(PURCHASE_DELAY_MS + 5000);

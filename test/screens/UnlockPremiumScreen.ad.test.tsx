@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { FakeAdProvider } from '../../dev/ads/FakeAdProvider';
 import { SAMPLE_AD_DURATION_MS } from '../../dev/ads/SampleAdVideo';
 import { openPaywall, WATCH_AD } from '../helpers/premium';
@@ -33,6 +33,20 @@ test('a completed ad uses one unlock', async () => {
   await openPaywall();
 
   expect(screen.getByText('1 left today')).toBeOnTheScreen();
+});
+
+test('two presses request one ad', async () => {
+  const { adProvider } = await renderApp();
+  const isAvailable = jest.spyOn(adProvider, 'isAvailable');
+  await openPaywall();
+  const button = screen.getByRole('button', { name: WATCH_AD });
+
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+
+  expect(isAvailable).toHaveBeenCalledTimes(1);
 });
 
 test('Close just before the end event grants exactly one unlock', async () => {

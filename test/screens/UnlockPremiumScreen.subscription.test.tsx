@@ -89,6 +89,16 @@ describe('Subscribe', () => {
     expect(screen.getByRole('button', { name: 'Subscribe' })).toBeEnabled();
   });
 
+  test('refused after the screen has closed still says so', async () => {
+    await renderPaywall('refusing');
+    await pressButton('Subscribe');
+
+    await pressButton('Close');
+    await advanceTime(PURCHASE_DELAY_MS);
+
+    expect(screen.getByText(/The store declined/)).toBeOnTheScreen();
+  });
+
   test('cancelled by the user shows no error', async () => {
     await renderPaywall('cancelling');
 

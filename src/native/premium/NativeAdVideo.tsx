@@ -27,6 +27,8 @@ export function NativeAdVideo({ url, isPaused, isMuted, ...callbacks }: AdVideoP
       paused={isPaused}
       muted={isMuted}
       resizeMode="contain"
+      // iOS would otherwise pause under Control Centre, and the ad would time out as stalled.
+      playWhenInactive
       // Leaves the iOS audio session as the chime has set it.
       disableAudioSessionManagement
       onLoad={({ duration }) => callbacks.onLoad(duration)}

@@ -13,6 +13,7 @@ import {
   convertError,
   convertProduct,
   convertPurchase,
+  findSubscription,
   type StorePlan,
   type StorePurchase,
 } from './storeReplies';
@@ -51,6 +52,12 @@ export class NativeBilling implements Billing {
   }
 
   async purchase(productId: string): Promise<PurchaseResult> {
+    // Google Play treats the plans as separate subscriptions, and would charge for both.
+    const existingPurchase = await this.findExistingPurchase();
+    if (existingPurchase !== null) {
+      return existingPurchase;
+    }
+
     // Offer tokens expire, so each purchase fetches its own.
     const plan = (await this.getPlans()).find(candidate => candidate.productId === productId);
     if (plan === undefined) {
@@ -82,12 +89,12 @@ export class NativeBilling implements Billing {
   }
 
   async getEntitlement(): Promise<Subscription | null> {
-    const purchases = await this.callStore(() =>
-      iap.getAvailablePurchases({ onlyIncludeActiveItemsIOS: true }),
-    );
-    const ownPurchases = purchases.filter(purchase => this.isOwnProduct(purchase));
-    ownPurchases.forEach(purchase => this.acknowledgePurchase(purchase));
-    return ownPurchases.map(convertPurchase).find(subscription => subscription !== null) ?? null;
+    const subscription = findSubscription(await this.syncActivePurchases());
+    if (subscription !== null || Platform.OS !== 'ios') {
+      return subscription;
+    }
+    // The library lists a transaction in its grace period only in the full history.
+    return findSubscription(await this.queryPurchases({ onlyIncludeActiveItemsIOS: false }));
   }
 
   subscribeToPurchases(listener: (subscription: Subscription) => void): Unsubscribe {
@@ -114,6 +121,28 @@ export class NativeBilling implements Billing {
     }
   }
 
+  private async queryPurchases(options: iap.PurchaseOptions): Promise<StorePurchase[]> {
+    const purchases = await this.callStore(() => iap.getAvailablePurchases(options));
+    return purchases.filter(purchase => this.isOwnProduct(purchase));
+  }
+
+  /** Returns the active and pending purchases, and acknowledges any that still need it. */
+  private async syncActivePurchases(): Promise<StorePurchase[]> {
+    const purchases = await this.queryPurchases({ onlyIncludeActiveItemsIOS: true });
+    purchases.forEach(purchase => this.acknowledgePurchase(purchase));
+    return purchases;
+  }
+
+  private async findExistingPurchase(): Promise<PurchaseResult | null> {
+    const purchases = await this.syncActivePurchases();
+    const subscription = findSubscription(purchases);
+    if (subscription !== null) {
+      return { status: 'purchased', subscription };
+    }
+    const isPending = purchases.some(purchase => purchase.purchaseState === 'pending');
+    return isPending ? { status: 'pending' } : null;
+  }
+
   private isOwnProduct({ productId }: StorePurchase): boolean {
     return Object.values(this.productIds).includes(productId);
   }
@@ -137,9 +166,7 @@ export class NativeBilling implements Billing {
     }
     this.acknowledgePurchase(purchase);
     const subscription = convertPurchase(purchase);
-    // The App Store also delivers unfinished renewals that have already run out.
-    const hasExpired = subscription?.expiresAt && Date.parse(subscription.expiresAt) <= Date.now();
-    if (subscription !== null && !hasExpired) {
+    if (subscription !== null) {
       this.listeners.forEach(listener => listener(subscription));
       this.settlePurchase({ status: 'purchased', subscription });
     }
@@ -154,9 +181,12 @@ export class NativeBilling implements Billing {
         return { status: 'pending' };
       case iap.ErrorCode.AlreadyOwned:
       case iap.ErrorCode.DuplicatePurchase: {
-        // Google Play also reports a product as owned while its payment is pending.
-        const subscription = await this.getEntitlement();
-        return subscription ? { status: 'purchased', subscription } : { status: 'pending' };
+        // A Google Play subscription on hold is owned, but neither active nor pending.
+        const existingPurchase = await this.findExistingPurchase();
+        if (existingPurchase === null) {
+          throw convertError(error);
+        }
+        return existingPurchase;
       }
       default:
         throw convertError(error);

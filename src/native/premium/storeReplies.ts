@@ -65,7 +65,7 @@ export function convertProduct(product: ProductSubscription, period: PlanPeriod)
   return null;
 }
 
-/** Returns null for a purchase that is unpaid, suspended, refunded or replaced. */
+/** Returns null for a purchase that is unpaid, suspended, refunded, replaced or expired. */
 export function convertPurchase(purchase: StorePurchase): Subscription | null {
   if (
     purchase.purchaseState !== 'purchased' ||
@@ -79,8 +79,13 @@ export function convertPurchase(purchase: StorePurchase): Subscription | null {
     purchase.expirationDateIOS ?? 0,
     purchase.renewalInfoIOS?.gracePeriodExpirationDate ?? 0,
   );
-  return {
-    productId: purchase.productId,
-    expiresAt: expiryMs > 0 ? new Date(expiryMs).toISOString() : null,
-  };
+  const { productId } = purchase;
+  if (expiryMs === 0) {
+    return { productId, expiresAt: null };
+  }
+  return expiryMs > Date.now() ? { productId, expiresAt: new Date(expiryMs).toISOString() } : null;
+}
+
+export function findSubscription(purchases: StorePurchase[]): Subscription | null {
+  return purchases.map(convertPurchase).find(subscription => subscription !== null) ?? null;
 }

@@ -60,7 +60,7 @@ const PRIVACY: LegalDocument = {
   sections: [
     {
       heading: 'What stays on your phone',
-      text: "Your finds, photos, videos, favourite beaches and settings, and a count of how often each screen is opened. Your phone's own backup to iCloud or Google includes them if you have it switched on.",
+      text: "Your finds, photos, videos, favourite beaches and settings, and a count of how often each screen is opened. Your phone's own backup to iCloud or Google includes them if you have it switched on. Android's cloud backup has room for 25 MB, and leaves out all photos and videos once they no longer fit, so use Back up collection in Settings.",
     },
     {
       heading: 'Camera, microphone and location',
@@ -72,7 +72,7 @@ const PRIVACY: LegalDocument = {
     },
     {
       heading: 'Maps',
-      text: "When you open a map, Google Maps loads the area on screen. Google can see that area, your IP address and details of your phone, under Google's privacy policy.",
+      text: "When you open a map, Google Maps loads the area on screen. Google can see that area, your IP address, details of your phone and an identifier of its own, under Google's privacy policy.",
     },
     {
       heading: 'Purchases',
@@ -84,7 +84,7 @@ const PRIVACY: LegalDocument = {
     },
     {
       heading: 'Crash reports',
-      text: "If something fails, a report goes to Google's Firebase Crashlytics with the kind of error, its place in the code, and details of your phone such as its model and system version. It has no location and nothing that you have typed. Firebase labels reports with a random number, which Toothline resets at each launch.",
+      text: "If something fails, a report goes to Google's Firebase Crashlytics with the kind of error, its place in the code, and details of your phone such as its model and system version. Toothline adds no location and nothing that you have typed. Some crashes include a technical message, which can name a file. Firebase is also told when the app opens. It sees your IP address and labels reports with a random number, which Toothline resets at each launch with a connection.",
     },
     {
       heading: 'Deleting your data',

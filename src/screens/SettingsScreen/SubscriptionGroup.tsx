@@ -1,25 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { Icon, ListGroup, ListRow, showToast } from '../../components/common';
-import { useStoreRequests } from '../../hooks/useStoreRequests';
-import { STORE_MESSAGES, type StoreOutcome } from '../../services/billing/storeMessages';
+import { Icon, ListGroup, ListRow } from '../../components/common';
+import { showOutcomeToast, useStoreRequests } from '../../hooks/useStoreRequests';
 import { selectIsSubscribed } from '../../store/entitlement/entitlementSlice';
 import { useAppSelector } from '../../store/hooks';
 import { colors } from '../../styles';
 import type { SubscriptionStatus } from './useSubscriptionStatus';
 
-function showOutcome(outcome: StoreOutcome): void {
-  const message = STORE_MESSAGES[outcome];
-  if (message !== null) {
-    showToast(message.text, message.isError ? 'danger' : 'info');
-  }
-}
-
 export function SubscriptionGroup({ status }: { status: SubscriptionStatus }): ReactNode {
   const navigation = useNavigation();
   const isSubscribed = useAppSelector(selectIsSubscribed);
-  const { activeRequest, restore, manageSubscription } = useStoreRequests(showOutcome);
+  const { activeRequest, restore, manageSubscription } = useStoreRequests(showOutcomeToast);
   const spinner = <ActivityIndicator aria-label="Waiting for the store" color={colors.primary} />;
 
   return (

@@ -10,7 +10,7 @@ import type { UnlockPremiumViewModel } from './useUnlockPremiumViewModel';
 
 /** The plans with their store prices, the Subscribe button and the renewal terms. */
 export function PlanPicker({ viewModel }: { viewModel: UnlockPremiumViewModel }): ReactNode {
-  const { store, messages, isBusy, isPaymentPending } = viewModel;
+  const { store, messages, isBusy } = viewModel;
   const { plansState, loadPlans } = usePlans();
   const [selectedProductId, setSelectedProductId] = useState<string | null>(null);
 
@@ -61,7 +61,7 @@ export function PlanPicker({ viewModel }: { viewModel: UnlockPremiumViewModel })
       <Button
         label="Subscribe"
         isLoading={isPurchasing}
-        isDisabled={isBusy || isPaymentPending}
+        isDisabled={isBusy}
         onPress={() => store.purchase(selectedPlan.productId)}
       />
       <AppText variant="caption" color="textSecondary" isCentered>

@@ -30,7 +30,7 @@ export function UnlockPremiumScreen({ route }: RootScreenProps<'UnlockPremium'>)
 
   return (
     <Screen statusBar="light" background="overlay">
-      <View aria-hidden={viewModel.ad.status === 'playing'} style={styles.page}>
+      <View aria-hidden={viewModel.ad.isPlaying} style={styles.page}>
         <NavigationBar
           title={isSubscribed ? 'Premium' : 'Unlock Premium'}
           dismissal="close"

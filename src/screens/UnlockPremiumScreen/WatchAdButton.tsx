@@ -19,18 +19,17 @@ function getHint(unlocksLeft: number, isUnlockRunning: boolean): string {
 
 export function WatchAdButton({ ad, isBusy }: { ad: RewardedAd; isBusy: boolean }): ReactNode {
   const { isPremium } = usePremiumStatus();
-  const isLoading = ad.status !== 'idle';
   const countText = `${ad.unlocksLeft} left today`;
   return (
     <View style={styles.group}>
       <Touchable
         label={`${TITLE}, ${countText}`}
-        aria-busy={isLoading}
+        aria-busy={ad.isRunning}
         disabled={isBusy || ad.unlocksLeft === 0}
         onPress={() => ad.startAd()}
         style={styles.button}
       >
-        {isLoading ? (
+        {ad.isRunning ? (
           <ActivityIndicator color={colors.primary} />
         ) : (
           <Icon name="play-circle-outline" size={20} />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
+import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useServices } from '../../hooks/useServices';
 import type { AdResult } from '../../services/ads/AdProvider';
@@ -14,7 +15,9 @@ const DATE_CHECK_INTERVAL_MS = 10 * SECOND_MS;
 type AdOutcome = AdResult | 'unavailable';
 
 export interface RewardedAd {
-  status: 'idle' | 'loading' | 'playing';
+  /** True while the ad loads or plays. */
+  isRunning: boolean;
+  isPlaying: boolean;
   unlocksLeft: number;
   startAd(): void;
 }
@@ -25,30 +28,18 @@ export function useRewardedAd(onOutcome: (outcome: AdOutcome) => void): Rewarded
   const dispatch = useAppDispatch();
   const entitlement = useAppSelector(state => state.entitlement);
   const nowMs = useNowMs(DATE_CHECK_INTERVAL_MS);
-  const [status, setStatus] = useState<RewardedAd['status']>('idle');
-  const isBusy = useRef(false);
+  const { isRunning, runTask } = useExclusiveTask(() => onOutcome('unavailable'));
+  const [isPlaying, setIsPlaying] = useState(false);
 
-  async function startAd(): Promise<void> {
-    if (isBusy.current) {
-      return;
-    }
-    isBusy.current = true;
-    setStatus('loading');
-    try {
-      if (!(await adProvider.isAvailable())) {
-        onOutcome('unavailable');
-      } else if (navigation.isFocused()) {
-        setStatus('playing');
-        onOutcome(await dispatch(watchAd()));
-      }
-    } catch {
+  async function loadAndPlayAd(): Promise<void> {
+    if (!(await adProvider.isAvailable())) {
       onOutcome('unavailable');
-    } finally {
-      isBusy.current = false;
-      setStatus('idle');
+    } else if (navigation.isFocused()) {
+      setIsPlaying(true);
+      onOutcome(await dispatch(watchAd()).finally(() => setIsPlaying(false)));
     }
   }
 
   const unlocksLeft = countAdUnlocksLeft(entitlement, { nowMs, timeZone: getLocale().timeZone });
-  return { status, unlocksLeft, startAd };
+  return { isRunning, isPlaying, unlocksLeft, startAd: () => runTask(loadAndPlayAd) };
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { showToast } from '../../components/common';
 import {
+  showOutcomeToast,
   type StoreRequestKind,
   type StoreRequests,
   useStoreRequests,
@@ -22,8 +23,6 @@ export interface UnlockPremiumViewModel {
   ad: RewardedAd;
   /** The outcome of the last request, under the name of the control that started it. */
   messages: Partial<Record<MessageSource, StoreMessage | null>>;
-  /** Subscribing again now could buy both plans. */
-  isPaymentPending: boolean;
   isBusy: boolean;
   closeScreen(): void;
 }
@@ -38,9 +37,12 @@ export function useUnlockPremiumViewModel(): UnlockPremiumViewModel {
     }
   }
 
-  const store = useStoreRequests((outcome, kind) =>
-    setMessages({ [kind]: STORE_MESSAGES[outcome] }),
-  );
+  const store = useStoreRequests((outcome, kind) => {
+    setMessages({ [kind]: STORE_MESSAGES[outcome] });
+    if (!navigation.isFocused()) {
+      showOutcomeToast(outcome);
+    }
+  });
   const ad = useRewardedAd(outcome => {
     if (outcome === 'completed') {
       showToast(`Wide range is on for ${AD_UNLOCK_MINUTES} minutes.`, 'success');
@@ -50,12 +52,11 @@ export function useUnlockPremiumViewModel(): UnlockPremiumViewModel {
     }
   });
 
-  const isBusy = store.activeRequest !== null || ad.status !== 'idle';
+  const isBusy = store.activeRequest !== null || ad.isRunning;
   return {
     store,
     ad,
     messages: isBusy ? {} : messages,
-    isPaymentPending: messages.purchase === STORE_MESSAGES.pending,
     isBusy,
     closeScreen,
   };

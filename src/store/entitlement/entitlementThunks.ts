@@ -8,17 +8,19 @@ import {
   applySubscription,
   expireCachedSubscription,
   grantAdUnlock,
-  selectIsSubscribed,
 } from './entitlementSlice';
 
 /** Asks the store for the subscription, and falls back on the cached expiry. It never rejects. */
 export const refreshSubscription =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, { billing, clock }) => {
-    const wasSubscribed = selectIsSubscribed(getState());
+    const cached = getState().entitlement;
     const request = billing.getEntitlement().then(subscription => {
-      // A "none" answer that predates a purchase must not cancel that purchase.
-      if (subscription !== null || wasSubscribed) {
+      const { subscriptionActive, expiresAt } = getState().entitlement;
+      const hasChanged =
+        subscriptionActive !== cached.subscriptionActive || expiresAt !== cached.expiresAt;
+      // A null answer must not cancel a purchase or renewal that arrived during the request.
+      if (subscription !== null || !hasChanged) {
         dispatch(applySubscription(subscription));
       }
     });

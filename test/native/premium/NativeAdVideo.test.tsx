@@ -24,6 +24,12 @@ test('plays the URL without controls, so that it cannot be skipped', () => {
   expect(screen.root.props.controls).toBeUndefined();
 });
 
+test('keeps playing under Control Centre, where a pause would count as a stall', () => {
+  renderVideo();
+
+  expect(screen.root.props.playWhenInactive).toBe(true);
+});
+
 test.each([
   ['onLoad', { duration: 15 }, [15]],
   ['onProgress', { currentTime: 2.5, playableDuration: 9 }, [2.5]],

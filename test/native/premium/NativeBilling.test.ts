@@ -53,6 +53,14 @@ function purchaseWithEvent(emitEvent: () => void) {
   return billing.purchase('yearly');
 }
 
+/** The library lists a transaction past its expiration date only in the full history. */
+function mockExpiredAppStorePurchase(fields: Partial<iapModule.PurchaseIOS>) {
+  const purchase = buildAppStorePurchase({ expirationDateIOS: 1, ...fields });
+  iap.getAvailablePurchases.mockImplementation(async options =>
+    options?.onlyIncludeActiveItemsIOS === false ? [purchase] : [],
+  );
+}
+
 describe('getPlans', () => {
   test.each([
     ['the App Store', APP_STORE_PRODUCT],
@@ -154,12 +162,33 @@ describe('purchase', () => {
   });
 
   test('of an owned product gives the existing subscription', async () => {
-    iap.getAvailablePurchases.mockResolvedValue([buildPlayPurchase()]);
+    const result = await purchaseWithEvent(() => {
+      iap.getAvailablePurchases.mockResolvedValue([buildPlayPurchase()]);
+      emitError(ErrorCode.AlreadyOwned);
+    });
 
-    expect(await purchaseWithEvent(() => emitError(ErrorCode.AlreadyOwned))).toMatchObject({
-      status: 'purchased',
+    expect(result).toMatchObject({ status: 'purchased' });
+  });
+
+  test('of an owned product that is on hold rejects as refused', async () => {
+    await expect(purchaseWithEvent(() => emitError(ErrorCode.AlreadyOwned))).rejects.toMatchObject({
+      reason: 'refused',
     });
   });
+
+  test.each(['purchased', 'pending'] as const)(
+    'is not requested while the other plan is %s',
+    async purchaseState => {
+      iap.getAvailablePurchases.mockResolvedValue([
+        buildPlayPurchase({ productId: 'monthly', purchaseState }),
+      ]);
+
+      const result = await purchaseWithEvent(() => emitPurchase(buildPlayPurchase()));
+
+      expect(iap.requestPurchase).not.toHaveBeenCalled();
+      expect(result.status).toBe(purchaseState);
+    },
+  );
 });
 
 test('a redelivered renewal that has run out is finished but not granted', () => {
@@ -198,11 +227,15 @@ describe('getEntitlement', () => {
 
   test('includes the grace period in the expiry', async () => {
     const renewalInfoIOS = { willAutoRenew: true, gracePeriodExpirationDate: Date.parse(EXPIRY) };
-    iap.getAvailablePurchases.mockResolvedValue([
-      buildAppStorePurchase({ expirationDateIOS: 1, renewalInfoIOS }),
-    ]);
+    mockExpiredAppStorePurchase({ renewalInfoIOS });
 
     expect(await billing.getEntitlement()).toMatchObject({ expiresAt: EXPIRY });
+  });
+
+  test('ignores an expired purchase without a grace period', async () => {
+    mockExpiredAppStorePurchase({});
+
+    expect(await billing.getEntitlement()).toBeNull();
   });
 
   test.each([
