@@ -10,7 +10,7 @@
   box-shadow: 0 6px 24px rgb(7 30 56 / 40%);
   color: #12202f;
   font:
-    15px/20px system-ui,
+    15px/1.35 system-ui,
     sans-serif;
   text-align: left;
   cursor: pointer;
