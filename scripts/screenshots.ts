@@ -10,6 +10,7 @@ import type { Browser } from 'playwright-core';
 import { launchBrowser } from './preview/launchBrowser';
 import { PreviewPhone } from './preview/PreviewPhone';
 import { startPreviewServer } from './preview/startPreviewServer';
+import { auditControls } from './screenshots/auditControls';
 import type { Scenario } from './screenshots/Scenario';
 import { type Screenshot, writeContactSheets } from './screenshots/writeContactSheets';
 
@@ -41,6 +42,9 @@ async function captureScenario(
     await phone.page.waitForTimeout(SETTLE_MS);
     await phone.page.screenshot({ path });
     screenshots.push({ name, path });
+    for (const violation of await auditControls(phone.page)) {
+      console.warn(`${name} in layout ${layoutName}: ${violation}`);
+    }
   }
 
   try {

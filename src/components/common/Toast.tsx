@@ -7,6 +7,9 @@ import { colors, radii, spacing } from '../../styles';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
+/** Toasts appear below the buttons at the top of each screen. */
+const TOP_BAR_HEIGHT = 68;
+
 const TONES = {
   success: { icon: 'check-circle', color: 'secondaryOnDark', durationMs: 2500 },
   info: { icon: 'information', color: 'secondaryOnDark', durationMs: 4000 },
@@ -22,9 +25,8 @@ export function showToast(message: string, tone: ToastTone = 'info'): void {
 
 function ToastCard({ message }: MessageComponentProps): ReactNode {
   const { icon, color } = TONES[message.type as ToastTone];
-  const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.card, { marginTop: insets.top + spacing.sm }]}>
+    <View style={styles.card}>
       <Icon name={icon} color={color} />
       <AppText variant="bodyStrong" color="textOnDark" style={styles.message}>
         {message.message}
@@ -35,12 +37,17 @@ function ToastCard({ message }: MessageComponentProps): ReactNode {
 
 /** Renders the toasts of `showToast`. Mount it once, above every screen. */
 export function ToastHost(): ReactNode {
+  const top = useSafeAreaInsets().top + TOP_BAR_HEIGHT;
+  const isAnimated = !useIsMotionReduced();
   return (
-    <FlashMessage position="top" animated={!useIsMotionReduced()} MessageComponent={ToastCard} />
+    <View style={[styles.host, { top }]}>
+      <FlashMessage position="top" animated={isAnimated} MessageComponent={ToastCard} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  host: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
   card: {
     flexDirection: 'row',
     alignItems: 'center',
