@@ -1,7 +1,7 @@
 import type { BackupWorkspace, FileMove } from '../../src/services/backup/BackupWorkspace';
 
 /** What differs between the preview, the tests and the benchmark. */
-export interface WorkspaceHost {
+interface WorkspaceHost {
   getFreeBytes(): number;
   getMediaBytes(): Promise<number>;
   readDocument(path: string): Promise<Uint8Array>;

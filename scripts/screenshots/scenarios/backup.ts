@@ -88,6 +88,18 @@ export const scenarios: Scenario[] = [
       await phone.pressButton('Try again');
       await phone.waitForText('Left out');
       await captureState('missing-media');
+      await phone.pressButton('Done');
+
+      await phone.openTab('Collection');
+      await phone.setControl('storage', 'unreadable');
+      await phone.pressButton('Retry');
+      await openScreen(phone, 'Back up collection');
+      await phone.waitForText('need all of your finds');
+      await captureState('not-loaded');
+      await phone.setControl('storage', 'slow');
+      await phone.pressButton('Retry');
+      await phone.waitForText('Opening your collection');
+      await captureState('loading');
     },
   },
   {
