@@ -7,8 +7,8 @@ import { colors, radii, spacing } from '../../styles';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-/** Toasts appear below the buttons at the top of each screen. */
-const TOP_BAR_HEIGHT = 68;
+/** Toasts appear below the header band and the buttons at the top of Scan. */
+const TOP_CONTROLS_HEIGHT = 120;
 
 const TONES = {
   success: { icon: 'check-circle', color: 'secondaryOnDark', durationMs: 2500 },
@@ -37,7 +37,7 @@ function ToastCard({ message }: MessageComponentProps): ReactNode {
 
 /** Renders the toasts of `showToast`. Mount it once, above every screen. */
 export function ToastHost(): ReactNode {
-  const top = useSafeAreaInsets().top + TOP_BAR_HEIGHT;
+  const top = useSafeAreaInsets().top + TOP_CONTROLS_HEIGHT;
   const isAnimated = !useIsMotionReduced();
   return (
     <View style={[styles.host, { top }]}>
