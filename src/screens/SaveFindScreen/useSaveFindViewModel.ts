@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { showToast } from '../../components/common';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useFormExit } from '../../hooks/useFormExit';
 import { useServices } from '../../hooks/useServices';
 import type { Units } from '../../models/Settings';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -17,10 +18,17 @@ import { selectUnits } from '../../store/settings/settingsSlice';
 import { createId } from '../../utils/createId';
 import { type DraftMediaList, useDraftMedia } from './useDraftMedia';
 import { type FindLocation, useFindLocation } from './useFindLocation';
-import { useFormExit } from './useFormExit';
 
 const DISK_FULL_MESSAGE = 'Not saved: this phone is out of space. Free some up, then save again.';
 const WRITE_FAILED_MESSAGE = "Not saved: this phone's storage didn't answer. Try again.";
+
+const DISCARD_QUESTIONS = {
+  create: {
+    title: 'Discard this find?',
+    message: "It hasn't been saved. Photos and videos taken for it will be lost.",
+  },
+  edit: { title: 'Discard your changes?', message: 'The find will stay as it was.' },
+};
 
 export interface SaveFindViewModel {
   isEditing: boolean;
@@ -106,7 +114,7 @@ export function useSaveFindViewModel({
   const hasChanges = formik.dirty || hasChangedMedia || location.isChanged;
 
   useFormExit({
-    isEditing: capture === null,
+    question: DISCARD_QUESTIONS[capture ? 'create' : 'edit'],
     hasChanges,
     isWriting: saving.isRunning && !media.isAdding,
     isSaved,

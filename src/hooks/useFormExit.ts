@@ -1,24 +1,17 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useDialogs } from '../../components/modals';
+import { useDialogs } from '../components/modals';
 
-const DISCARD_QUESTIONS = {
-  create: {
-    title: 'Discard this find?',
-    message: "It hasn't been saved. Photos and videos taken for it will be lost.",
-  },
-  edit: { title: 'Discard your changes?', message: 'The find will stay as it was.' },
-};
-
-interface FormStatus {
-  isEditing: boolean;
+interface FormExitOptions {
+  /** The texts of the dialog that confirms leaving with changes. */
+  question: { title: string; message: string };
   hasChanges: boolean;
   isWriting: boolean;
   isSaved: boolean;
 }
 
 /** Closes the form once it is saved. Until then, leaving waits for a write and asks about changes. */
-export function useFormExit({ isEditing, hasChanges, isWriting, isSaved }: FormStatus): void {
+export function useFormExit({ question, hasChanges, isWriting, isSaved }: FormExitOptions): void {
   const navigation = useNavigation();
   const { confirmAction } = useDialogs();
 
@@ -27,7 +20,7 @@ export function useFormExit({ isEditing, hasChanges, isWriting, isSaved }: FormS
       return;
     }
     const isConfirmed = await confirmAction({
-      ...DISCARD_QUESTIONS[isEditing ? 'edit' : 'create'],
+      ...question,
       icon: 'delete-outline',
       confirmLabel: 'Discard',
       cancelLabel: 'Keep editing',
