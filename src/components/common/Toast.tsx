@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     borderRadius: radii.card,
     borderWidth: 1,
-    borderColor: colors.primaryDark,
+    borderColor: colors.controlBorder,
     backgroundColor: colors.overlay,
   },
   message: { flex: 1 },
