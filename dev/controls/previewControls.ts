@@ -14,7 +14,7 @@ export interface PreviewControl<Value extends string = string> {
   subscribe(listener: () => void): () => void;
 }
 
-export interface PreviewAction {
+interface PreviewAction {
   id: string;
   group: string;
   label: string;
