@@ -69,5 +69,13 @@ export const previewFileStore: FileStore = {
 
   writeCacheFile: async (fileName, text) => writeCacheBlob(fileName, new Blob([text])),
 
+  async deleteCacheFiles(namePrefixes) {
+    for (const [uri, name] of cacheFileNames) {
+      if (namePrefixes.some(prefix => name.startsWith(prefix))) {
+        URL.revokeObjectURL(uri);
+      }
+    }
+  },
+
   deleteTemporaryFile: async uri => URL.revokeObjectURL(uri),
 };

@@ -41,7 +41,12 @@ export function drawMarkers(
     const icon = createPinIcon(pin.id === selectedPinId ? colors.accent : colors.primary);
     const draggable = onPinMove !== undefined;
     const marker = L.marker(pin, { icon, draggable, autoPanOnFocus: false });
-    marker.on('click', () => onPinPress?.(pin.id));
+    marker.on('click', () => {
+      onPinPress?.(pin.id);
+      if (!draggable) {
+        map.panTo(pin, { animate: false });
+      }
+    });
     marker.on('dragend', () => {
       const { lat, lng } = marker.getLatLng().wrap();
       onPinMove?.({ lat, lng });

@@ -8,4 +8,6 @@ export interface CapturedMedia {
   width: number;
   height: number;
   durationSec: number | null;
+  /** When a library item was taken, if the picker reports it. */
+  takenAtMs?: number;
 }

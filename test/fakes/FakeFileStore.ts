@@ -57,6 +57,14 @@ export class FakeFileStore implements FileStore {
     return uri;
   }
 
+  async deleteCacheFiles(namePrefixes: string[]) {
+    for (const uri of this.temporaryFiles.keys()) {
+      if (namePrefixes.some(prefix => uri.startsWith(CACHE_URI + prefix))) {
+        await this.deleteTemporaryFile(uri);
+      }
+    }
+  }
+
   async deleteTemporaryFile(uri: string) {
     this.temporaryFiles.delete(uri);
     this.deletedTemporaryUris.add(uri);

@@ -56,6 +56,14 @@ export const nativeFileStore: FileStore = {
     return convertPathToUri(absolutePath);
   },
 
+  async deleteCacheFiles(namePrefixes) {
+    for (const name of await readdir(CachesDirectoryPath)) {
+      if (namePrefixes.some(prefix => name.startsWith(prefix))) {
+        await unlink(`${CachesDirectoryPath}/${name}`);
+      }
+    }
+  },
+
   async deleteTemporaryFile(uri) {
     // Some Android galleries return the user's original file instead of a copy.
     const absolutePath = convertUriToPath(uri);

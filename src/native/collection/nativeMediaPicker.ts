@@ -1,3 +1,5 @@
+import { parseISO } from 'date-fns/parseISO';
+import { Platform } from 'react-native';
 import {
   type ImagePickerResponse,
   launchCamera,
@@ -23,6 +25,7 @@ function readResponse(type: CapturedMedia['type'], response: ImagePickerResponse
       width: Math.max(0, asset.width ?? 0),
       height: Math.max(0, asset.height ?? 0),
       durationSec: type === 'video' ? (asset.duration ?? null) : null,
+      takenAtMs: asset.timestamp ? parseISO(asset.timestamp).getTime() : undefined,
     };
   });
 }
@@ -43,6 +46,8 @@ export const nativeMediaPicker: MediaPicker = {
       selectionLimit: maxCount,
       // JPEG and H.264 instead of HEIC and HEVC, so that a backup also opens on Android.
       assetRepresentationMode: 'compatible',
+      // Adds `timestamp`. On iOS it would ask for access to the whole photo library.
+      includeExtra: Platform.OS === 'android',
     });
     return readResponse(type, response);
   },

@@ -95,7 +95,7 @@ export function GoogleMap({
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
-      moveOnMarkerPress={false}
+      moveOnMarkerPress={onPinPress !== undefined}
       onMapLoaded={() => setIsLoaded(true)}
       onRegionChangeComplete={region => setCamera(toMapCamera(region, size))}
       onPress={({ nativeEvent }) => {

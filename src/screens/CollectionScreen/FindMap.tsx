@@ -8,7 +8,7 @@ import { type Find, hasLocation } from '../../models/Find';
 import { formatFindPlace, formatFindSize } from '../../services/finds/findText';
 import { useAppSelector } from '../../store/hooks';
 import { selectUnits } from '../../store/settings/settingsSlice';
-import { colors, radii, spacing } from '../../styles';
+import { spacing } from '../../styles';
 import { MINUTE_MS } from '../../utils/time';
 import { FindRow } from './FindRow';
 
@@ -75,14 +75,6 @@ export function FindMap({ finds, onOpenFind, onUnavailable }: FindMapProps): Rea
 const styles = StyleSheet.create({
   container: { flex: 1 },
   count: { position: 'absolute', top: spacing.md, left: spacing.lg, pointerEvents: 'none' },
-  preview: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
-    // Clear of the Google logo, which the map's terms keep visible.
-    bottom: spacing.xxl + spacing.xs,
-    borderRadius: radii.card,
-    backgroundColor: colors.background,
-    boxShadow: `0 4px 16px -4px ${colors.scrim}`,
-  },
+  // Below the map, which centres a pressed pin, so the card covers neither it nor the Google logo.
+  preview: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

@@ -4,10 +4,10 @@ import { AppText, Badge, ListGroup, ListRow, SwitchRow } from '../../components/
 import { useFormatter } from '../../hooks/useFormatter';
 import { type Find, hasLocation } from '../../models/Find';
 import {
-  formatConfidence,
   formatCoordinates,
   formatFindPlace,
   formatFindSize,
+  formatLikelihood,
 } from '../../services/finds/findText';
 import { useAppSelector } from '../../store/hooks';
 import { selectUnits } from '../../store/settings/settingsSlice';
@@ -36,7 +36,7 @@ export function FindFacts({
           {find.sizeMm === null ? size : `${size} tooth`}
         </AppText>
         {find.detectionConfidence !== null && (
-          <Badge text={formatConfidence(find.detectionConfidence)} />
+          <Badge text={formatLikelihood(find.detectionConfidence)} />
         )}
       </View>
       {find.note !== '' && <AppText selectable>{find.note}</AppText>}

@@ -17,6 +17,7 @@ interface FindFieldsProps extends SaveFindViewModel {
 export function FindFields({
   formik,
   defaultPlaceName,
+  timeMs,
   location,
   units,
   isSaving,
@@ -61,7 +62,7 @@ export function FindFields({
         </View>
         <View style={sizeError === undefined ? styles.date : styles.wrappedDate}>
           <DateField
-            timeMs={Date.parse(values.createdAt)}
+            timeMs={timeMs}
             nowMs={nowMs}
             isExpanded={isPickerOpen}
             onPress={() => {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Icon, IconButton } from '../../components/common';
 import { MediaImage } from '../../components/finds/MediaImage';
-import { formatConfidence, formatVideoDuration } from '../../services/finds/findText';
+import { formatLikelihood, formatVideoDuration } from '../../services/finds/findText';
 import type { DraftMedia } from '../../services/finds/writeFind';
 import { spacing } from '../../styles';
 import { useDraftPictureUri } from './useDraftPictureUri';
@@ -39,7 +39,7 @@ export function MediaPreview({
       </View>
       <View style={styles.badges}>
         {detectionConfidence !== null && (
-          <Badge tone="overlay" text={formatConfidence(detectionConfidence)} />
+          <Badge tone="overlay" text={formatLikelihood(detectionConfidence)} />
         )}
         {isVideo && (
           <Badge tone="overlay" icon="video" text={formatVideoDuration(item.durationSec)} />

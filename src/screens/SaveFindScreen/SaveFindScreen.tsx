@@ -20,11 +20,9 @@ export function SaveFindScreen(props: RootScreenProps<'SaveFind'>): ReactNode {
   const nowMs = useNowMs(MINUTE_MS);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const viewModel = useSaveFindViewModel(props);
-  const { isEditing, formik, saveError } = viewModel;
+  const { isEditing, formik, saveError, timeMs } = viewModel;
   const problem =
     saveError ?? (formik.submitCount > 0 ? describeInvalidField(formik.errors) : undefined);
-
-  const timeMs = Date.parse(formik.values.createdAt);
 
   // Like a keyboard, the picker opens at the bottom, where it is visible at any scroll position.
   const pickerFooter = (

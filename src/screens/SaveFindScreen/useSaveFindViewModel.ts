@@ -37,6 +37,8 @@ export interface SaveFindViewModel {
   formik: FormikProps<FindFormValues>;
   /** The stored or automatic name, which the field shows until the user types. */
   defaultPlaceName: string | null;
+  /** The picked or default time of the find. */
+  timeMs: number;
   media: DraftMediaList;
   location: FindLocation;
   isSaving: boolean;
@@ -81,7 +83,10 @@ export function useSaveFindViewModel({
     }
     await dispatch(
       saveFind({
-        ...form.readFields(values, defaultPlaceName),
+        ...form.readFields(values, {
+          placeName: defaultPlaceName,
+          createdAt: form.getDefaultTime(items),
+        }),
         id: findId,
         lat: place?.coordinates.lat ?? null,
         lng: place?.coordinates.lng ?? null,
@@ -126,6 +131,7 @@ export function useSaveFindViewModel({
     detectionConfidence,
     formik,
     defaultPlaceName,
+    timeMs: Date.parse(formik.values.createdAt ?? form.getDefaultTime(media.items)),
     media,
     location,
     isSaving: saving.isRunning || isSaved,

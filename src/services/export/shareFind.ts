@@ -5,6 +5,7 @@ import { formatSize } from '../finds/toothSize';
 import type { Formatter } from '../formatting/createFormatter';
 import type { FileStore } from '../media/FileStore';
 import type { Services } from '../Services';
+import { SHARED_FILE_PREFIXES } from './sharedFiles';
 
 const SHARED_PHOTO_SIDE_PX = 2048;
 /** Numbers that are spoken with a vowel first: eight, eleven, eighteen and the eighties. */
@@ -53,7 +54,10 @@ export async function shareFind(
   }
   const uri = await stillEncoder.encodeStill(
     { type: 'photo', uri: files.getUri(path) },
-    { fileName: `shark-tooth-${find.id.slice(-6)}.jpg`, maxSidePx: SHARED_PHOTO_SIDE_PX },
+    {
+      fileName: `${SHARED_FILE_PREFIXES.photo}${find.id.slice(-6)}.jpg`,
+      maxSidePx: SHARED_PHOTO_SIDE_PX,
+    },
   );
   await shareSheet.shareContent({ message, file: { uri, mimeType: 'image/jpeg' } });
 }

@@ -2,7 +2,7 @@ import type { CapturedMedia } from '../../models/CapturedMedia';
 import { getMediaPathPrefix, listMediaPaths, type Media, MEDIA_DIRECTORY } from '../../models/Find';
 import { createId } from '../../utils/createId';
 import type { Services } from '../Services';
-import type { StoredFinds } from './findRecords';
+import { readBatchIds, type StoredFinds } from './findRecords';
 
 export type FileServices = Pick<Services, 'files' | 'stillEncoder'>;
 
@@ -65,17 +65,27 @@ export function deleteRemovedFiles(
   return deleteFiles(services, removedPaths);
 }
 
+function getFindId(mediaPath: string): string {
+  return mediaPath.slice(MEDIA_DIRECTORY.length + 1, mediaPath.indexOf('_'));
+}
+
 /** Deletes files that an interrupted change left. `stored` must be a complete, current read. */
 export async function deleteOrphanFiles(
-  services: FileServices,
+  services: FileServices & Pick<Services, 'storage'>,
   { finds, unreadableIds }: StoredFinds,
 ): Promise<void> {
   const paths = await services.files.listFiles(MEDIA_DIRECTORY);
   const referencedPaths = new Set(listMediaPaths(finds.flatMap(find => find.media)));
-  const protectedPrefixes = new Set(unreadableIds.map(getMediaPathPrefix));
-  const orphanPaths = paths.filter(
-    path =>
-      !referencedPaths.has(path) && !protectedPrefixes.has(path.slice(0, path.indexOf('_') + 1)),
-  );
-  await deleteFiles(services, orphanPaths);
+  const orphanPaths = paths.filter(path => !referencedPaths.has(path));
+  if (orphanPaths.length === 0) {
+    return;
+  }
+  const batchIds = await readBatchIds(services.storage);
+  const knownIds = new Set([...finds.map(find => find.id), ...unreadableIds, ...batchIds]);
+  const unknownIds = [...new Set(orphanPaths.map(getFindId))].filter(id => !knownIds.has(id));
+  // An interrupted save or delete leaves the files of one find. With more, the records were lost
+  // with the database, and the files are all that remains of them.
+  const keptIds = new Set([...unreadableIds, ...(unknownIds.length > 1 ? unknownIds : [])]);
+  const deletedPaths = orphanPaths.filter(path => !keptIds.has(getFindId(path)));
+  await deleteFiles(services, deletedPaths);
 }

@@ -2,13 +2,15 @@ import { type Find, MAX_NOTE_LENGTH, MAX_PLACE_NAME_LENGTH } from '../../models/
 import type { Units } from '../../models/Settings';
 import type { Formatter } from '../formatting/createFormatter';
 import { convertSize, type ParsedSize, parseSize } from './toothSize';
+import { type DraftMedia, isStoredMedia } from './writeFind';
 
 export interface FindFormValues {
   /** Null until the user types, while the field shows the stored or automatic name. */
   placeName: string | null;
   size: string;
   note: string;
-  createdAt: string;
+  /** Null until the user picks a time, while the field shows `getDefaultTime`. */
+  createdAt: string | null;
 }
 
 export type FindFormErrors = Partial<Record<keyof FindFormValues, string>>;
@@ -16,10 +18,12 @@ export type FindFormErrors = Partial<Record<keyof FindFormValues, string>>;
 interface FindForm {
   initialValues: FindFormValues;
   validateValues(values: FindFormValues): FindFormErrors;
-  /** `values` must be valid. `defaultPlaceName` applies if the user typed none. */
+  /** The stored time, or else when the first of `media` was taken, or else now. */
+  getDefaultTime(media: DraftMedia[]): string;
+  /** `values` must be valid. `defaults` apply where the user entered nothing. */
   readFields(
     values: FindFormValues,
-    defaultPlaceName: string | null,
+    defaults: Pick<Find, 'placeName' | 'createdAt'>,
   ): Pick<Find, 'placeName' | 'sizeMm' | 'note' | 'createdAt'>;
 }
 
@@ -35,7 +39,7 @@ export function createFindForm(
     placeName: null,
     size: storedSizeMm === null ? '' : formatter.formatNumber(convertSize(storedSizeMm, units)),
     note: find?.note ?? '',
-    createdAt: find?.createdAt ?? new Date(nowMs).toISOString(),
+    createdAt: null,
   };
 
   // The initial text is rounded, so parsing it would change the stored size.
@@ -44,6 +48,13 @@ export function createFindForm(
 
   return {
     initialValues,
+
+    getDefaultTime([first]) {
+      const takenAtMs = (first && !isStoredMedia(first) ? first.takenAtMs : undefined) ?? nowMs;
+      // A video without a date reports 1904, and a camera's clock can be ahead.
+      const timeMs = takenAtMs > 0 ? Math.min(takenAtMs, nowMs) : nowMs;
+      return find?.createdAt ?? new Date(timeMs).toISOString();
+    },
 
     validateValues({ placeName, size, note }) {
       const errors: FindFormErrors = {};
@@ -60,16 +71,16 @@ export function createFindForm(
       return errors;
     },
 
-    readFields({ placeName, size, note, createdAt }, defaultPlaceName) {
+    readFields({ placeName, size, note, createdAt }, defaults) {
       const parsedSize = readSize(size);
       if (parsedSize.error !== undefined) {
         throw new Error('readFields was called with an invalid size');
       }
       return {
-        placeName: placeName === null ? defaultPlaceName : placeName.trim() || null,
+        placeName: placeName === null ? defaults.placeName : placeName.trim() || null,
         sizeMm: parsedSize.sizeMm,
         note: note.trim(),
-        createdAt,
+        createdAt: createdAt ?? defaults.createdAt,
       };
     },
   };

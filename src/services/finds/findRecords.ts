@@ -4,6 +4,7 @@ import type { KeyValueStorage } from '../platform/KeyValueStorage';
 
 const FIND_FORMAT_VERSION = 1;
 const KEY_PREFIX = 'find:';
+const BATCH_KEY = 'findBatch';
 /** Below SQLite's limit of 999 parameters in one statement. */
 const KEYS_PER_CALL = 500;
 
@@ -66,4 +67,17 @@ export async function removeAllRecords(storage: KeyValueStorage): Promise<void> 
   for (const keys of await listFindKeyBatches(storage)) {
     await storage.removeMany(keys);
   }
+}
+
+/** Marks a change to many finds, so that a sweep after an interruption may delete their files. */
+export function writeBatchIds(storage: KeyValueStorage, findIds: string[]): Promise<void> {
+  return storage.setItem(BATCH_KEY, findIds.join());
+}
+
+export async function readBatchIds(storage: KeyValueStorage): Promise<string[]> {
+  return (await storage.getItem(BATCH_KEY))?.split(',') ?? [];
+}
+
+export function clearBatchIds(storage: KeyValueStorage): Promise<void> {
+  return storage.removeItem(BATCH_KEY);
 }

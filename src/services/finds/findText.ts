@@ -4,6 +4,7 @@ import type { Units } from '../../models/Settings';
 import { SECOND_MS } from '../../utils/time';
 import type { Formatter } from '../formatting/createFormatter';
 import { formatTimer } from '../formatting/formatDuration';
+import { formatConfidence } from '../scan/scanText';
 import { formatSize } from './toothSize';
 
 const NO_BREAK_SPACE = '\u00A0';
@@ -13,8 +14,8 @@ export function formatCoordinates({ lat, lng }: Coordinates): string {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
 
-export function formatConfidence(confidence: number): string {
-  return `${Math.round(confidence * 100)}% likely`;
+export function formatLikelihood(confidence: number): string {
+  return `${formatConfidence(confidence)} likely`;
 }
 
 /** "Today, 12:47 PM", "Jan 3, 9:30 AM", or with the year if it is not the current one. */

@@ -6,15 +6,12 @@ const MM_PER_INCH = 25.4;
 
 export const SIZE_UNITS = { metric: 'mm', imperial: 'in' } as const;
 
-const MM_PER_UNIT: Record<string, number | undefined> = {
-  mm: 1,
-  cm: 10,
-  in: MM_PER_INCH,
-  inch: MM_PER_INCH,
-  inches: MM_PER_INCH,
-  '"': MM_PER_INCH,
-  '”': MM_PER_INCH,
-};
+/** Each pattern matches a unit at the end of normalized text. NFKC turns "″" into two primes. */
+const TYPED_UNITS = [
+  { pattern: /(mm|millimet(re|er)s?)\.?$/, lengthMm: 1 },
+  { pattern: /(cm|centimet(re|er)s?)\.?$/, lengthMm: 10 },
+  { pattern: /(in|inch|inches|["“”]|['‘’′]{2})\.?$/, lengthMm: MM_PER_INCH },
+];
 
 const RANGE_MESSAGES = {
   metric: `Size must be from ${MIN_SIZE_MM} to ${MAX_SIZE_MM} mm.`,
@@ -27,9 +24,7 @@ const FORMAT_MESSAGES = {
 };
 
 const DECIMAL_PATTERN = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
-const FRACTION_PATTERN = /^(?:(\d+)[\s-]+)?(\d+)\s*[/⁄]\s*(\d+)$/;
-/** The number, then an optional unit. */
-const QUANTITY_PATTERN = /^(.*?)\s*(mm|cm|in|inch|inches|"|”)?$/;
+const FRACTION_PATTERN = /^(?:(\d+)[\s‐–-]+)?(\d+)\s*[/⁄]\s*(\d+)$/;
 
 function roundToHundredths(value: number): number {
   return Math.round(value * 100) / 100;
@@ -69,8 +64,10 @@ export function parseSize(text: string, units: Units): ParsedSize {
   if (normalized === '') {
     return { sizeMm: null };
   }
-  const [, numberText = '', unit = SIZE_UNITS[units]] = QUANTITY_PATTERN.exec(normalized) ?? [];
-  const sizeMm = roundToHundredths(parseNumber(numberText) * (MM_PER_UNIT[unit] ?? NaN));
+  const unit = TYPED_UNITS.find(({ pattern }) => pattern.test(normalized));
+  const numberText = unit ? normalized.replace(unit.pattern, '').trim() : normalized;
+  const unitLengthMm = unit?.lengthMm ?? (units === 'imperial' ? MM_PER_INCH : 1);
+  const sizeMm = roundToHundredths(parseNumber(numberText) * unitLengthMm);
   if (Number.isNaN(sizeMm)) {
     return { error: FORMAT_MESSAGES[units] };
   }

@@ -10,6 +10,7 @@ export interface MapViewProps {
   /** The map opens fitted to these pins, and clusters those that overlap. */
   pins: MapPin[];
   selectedPinId?: string | null;
+  /** The map also centres the pressed pin. */
   onPinPress?: (pinId: string) => void;
   onMapPress?: (coordinates: Coordinates) => void;
   /** Makes the pins draggable. */

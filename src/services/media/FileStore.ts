@@ -13,6 +13,8 @@ export interface FileStore {
   deletePath(path: string): Promise<void>;
   /** Writes UTF-8 text to the cache directory and resolves its URI. */
   writeCacheFile(fileName: string, text: string): Promise<string>;
+  /** Deletes the files of the cache directory whose names start with one of `namePrefixes`. */
+  deleteCacheFiles(namePrefixes: string[]): Promise<void>;
   /** Deletes `uri` only if it is in the app's cache or temporary directory. It never rejects. */
   deleteTemporaryFile(uri: string): Promise<void>;
 }

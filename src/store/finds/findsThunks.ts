@@ -1,10 +1,13 @@
 import { type Find, listMediaPaths, MEDIA_DIRECTORY } from '../../models/Find';
+import { deleteSharedFiles } from '../../services/export/sharedFiles';
 import { deleteFiles, deleteOrphanFiles, deleteRemovedFiles } from '../../services/finds/findFiles';
 import {
+  clearBatchIds,
   getFindKey,
   readAllRecords,
   removeAllRecords,
   serializeFind,
+  writeBatchIds,
 } from '../../services/finds/findRecords';
 import type { NamedPosition } from '../../services/finds/lookUpLocation';
 import { withFindsLock } from '../../services/finds/withFindsLock';
@@ -94,6 +97,7 @@ export function importFinds(
       const records = finds.map(find => [getFindKey(find.id), serializeFind(find)]);
       const importedIds = new Set(finds.map(find => find.id));
       const replacedFinds = selectFinds(getState()).filter(find => importedIds.has(find.id));
+      await writeBatchIds(services.storage, [...importedIds]);
       await writeFiles();
       await services.storage.setMany(Object.fromEntries(records));
       dispatch(findsWritten(finds));
@@ -116,11 +120,17 @@ export function deleteFind(findId: string): AppThunk<Promise<void>> {
     });
 }
 
-/** Deletes every record, unreadable ones too, then all media. It rejects if a record remains. */
+/** Deletes every record, unreadable ones too, then all files. It rejects if a record remains. */
 export function deleteAllFinds(): AppThunk<Promise<void>> {
   return (dispatch, getState, services) =>
     withFindsLock(services.storage, async () => {
       assertFindsLoaded(getState());
+      const { finds, unreadableIds } = getState().finds;
+      // A full disk must not prevent the deletion.
+      await writeBatchIds(services.storage, [
+        ...finds.map(find => find.id),
+        ...unreadableIds,
+      ]).catch(() => undefined);
       try {
         await removeAllRecords(services.storage);
       } catch (error) {
@@ -130,5 +140,7 @@ export function deleteAllFinds(): AppThunk<Promise<void>> {
       }
       dispatch(findsLoaded({ finds: [], unreadableIds: [] }));
       await deleteFiles(services, [MEDIA_DIRECTORY]);
+      await deleteSharedFiles(services.files);
+      await clearBatchIds(services.storage).catch(() => undefined);
     });
 }

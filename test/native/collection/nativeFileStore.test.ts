@@ -63,3 +63,11 @@ test.each([
 
   expect(fs.unlink).toHaveBeenCalledTimes(expectedCount);
 });
+
+test('deleteCacheFiles deletes only the names with a given prefix', async () => {
+  jest.mocked(fs.readdir).mockResolvedValueOnce(['finds-1.csv', 'capture.jpg']);
+
+  await nativeFileStore.deleteCacheFiles(['finds-']);
+
+  expect(jest.mocked(fs.unlink).mock.calls).toEqual([['/var/app/Caches/finds-1.csv']]);
+});

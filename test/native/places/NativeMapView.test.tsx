@@ -109,6 +109,12 @@ test('a cluster splits when the region narrows', async () => {
   expect(screen.getAllByTestId('marker')).toHaveLength(2);
 });
 
+test('a map with selectable pins centres the pressed one', async () => {
+  await renderMap({ onPinPress: jest.fn() });
+
+  expect(getMap().props.moveOnMarkerPress).toBe(true);
+});
+
 test('pressing a pin reports its id', async () => {
   const onPinPress = jest.fn();
   await renderMap({ onPinPress });

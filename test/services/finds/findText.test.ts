@@ -1,4 +1,4 @@
-import { formatFindTime } from '../../../src/services/finds/findText';
+import { formatFindTime, formatLikelihood } from '../../../src/services/finds/findText';
 import { createFormatter } from '../../../src/services/formatting/createFormatter';
 import { TEST_LOCALE } from '../../fakes/createFakeCoreServices';
 
@@ -12,4 +12,8 @@ test.each([
   const formatter = createFormatter({ ...TEST_LOCALE, uses24HourClock: true });
 
   expect(formatFindTime(Date.parse(time), NOW_MS, formatter)).toBe(expectedText);
+});
+
+test('a likelihood never reads as 100%', () => {
+  expect(formatLikelihood(0.998)).toBe('99% likely');
 });

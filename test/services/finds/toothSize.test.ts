@@ -18,6 +18,13 @@ test.each([
   ['3/4 in', 'imperial', 19.05],
   ['.5', 'imperial', 12.7],
   ['32 mm', 'imperial', 32],
+  ['32\u00A0millimetres', 'metric', 32],
+  ['1\u00A01/4 in.', 'imperial', 31.75],
+  ['1–1/4', 'imperial', 31.75],
+  ['1¼″', 'imperial', 31.75],
+  ["1.25''", 'imperial', 31.75],
+  ['1.25’’', 'metric', 31.75],
+  ['1.25 “', 'imperial', 31.75],
 ] as const)('"%s" in %s is %s mm', (text, units, sizeMm) => {
   expect(parseSize(text, units)).toEqual({ sizeMm });
 });

@@ -1,4 +1,5 @@
 import { type Find, listMediaPaths } from '../../../src/models/Find';
+import { shareFindsCsv } from '../../../src/services/export/shareFindsCsv';
 import { getFindKey, serializeFind } from '../../../src/services/finds/findRecords';
 import { selectFinds, selectFindsStatus } from '../../../src/store/finds/findsSlice';
 import {
@@ -91,6 +92,27 @@ describe('loadFinds', () => {
 
     expect([...services.files.documents.keys()]).toEqual(listMediaPaths(find.media));
   });
+
+  test('keeps the media of a lost database, also after a new find is saved', async () => {
+    const services = createServicesWith([buildFind(), buildFind()]);
+    services.storage.values.clear();
+    const store = await openFindsStore(services);
+
+    await store.dispatch(saveFind(buildDraft()));
+    await store.dispatch(loadFinds());
+
+    expect(services.files.documents.size).toBe(6);
+  });
+
+  test('keeps the records of finds whose media are gone', async () => {
+    const find = buildFind();
+    const services = createServicesWith([find]);
+    services.files.documents.clear();
+
+    const store = await openFindsStore(services);
+
+    expect(selectFinds(store.getState())).toEqual([find]);
+  });
 });
 
 describe('saveFind', () => {
@@ -153,6 +175,22 @@ describe('importFinds', () => {
     expect(services.files.documents.size).toBe(2);
   });
 
+  test('leaves no files after an interruption and a restart', async () => {
+    const finds = [buildFind(), buildFind()];
+    const services = createFakeServices();
+    const store = await openFindsStore(services);
+    const paths = listMediaPaths(finds.flatMap(find => find.media));
+    const interruptedImport = importFinds(finds, async () => {
+      paths.forEach(path => services.files.documents.set(path, 'bytes'));
+      throw new Error('interrupted');
+    });
+    await expect(store.dispatch(interruptedImport)).rejects.toThrow('interrupted');
+
+    await openFindsStore(services);
+
+    expect(services.files.documents.size).toBe(0);
+  });
+
   test('deletes the files that a replaced find no longer lists', async () => {
     const find = buildFind({}, ['photo', 'video']);
     const services = createServicesWith([find]);
@@ -174,6 +212,29 @@ describe('deleteAllFinds', () => {
     await store.dispatch(deleteAllFinds());
 
     expect(await services.storage.getAllKeys()).toEqual(['persist:settings']);
+    expect(services.files.documents.size).toBe(0);
+  });
+
+  test('deletes an earlier export', async () => {
+    const finds = [buildFind()];
+    const services = createServicesWith(finds);
+    const store = await openFindsStore(services);
+    await shareFindsCsv(services, finds, 'metric');
+
+    await store.dispatch(deleteAllFinds());
+
+    expect(services.files.temporaryFiles.size).toBe(0);
+  });
+
+  test('leaves no media after an interruption and a restart', async () => {
+    const services = createServicesWith([buildFind(), buildFind()]);
+    jest.spyOn(services.files, 'deletePath').mockReturnValueOnce(new Promise(() => {}));
+    (await openFindsStore(services)).dispatch(deleteAllFinds());
+    await new Promise(resolve => setImmediate(resolve));
+
+    // A new storage object has its own lock, as a new process does.
+    await openFindsStore({ ...services, storage: Object.create(services.storage) });
+
     expect(services.files.documents.size).toBe(0);
   });
 
