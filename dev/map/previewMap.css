@@ -21,6 +21,18 @@
   box-shadow: 0 1px 4px rgb(7 30 56 / 30%);
 }
 
+.preview-map.leaflet-container .leaflet-control-zoom a {
+  width: 48px;
+  height: 48px;
+  line-height: 48px;
+}
+
+.preview-map.leaflet-container .leaflet-control-zoom a {
+  width: 48px;
+  height: 48px;
+  line-height: 48px;
+}
+
 .preview-map-pin svg {
   display: block;
   filter: drop-shadow(0 2px 2px rgb(7 30 56 / 35%));
