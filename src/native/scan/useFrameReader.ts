@@ -1,4 +1,6 @@
+import pTimeout from 'p-timeout';
 import { useCallback, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import { type CameraFrameOutput, type Frame, useFrameOutput } from 'react-native-vision-camera';
 import { type Resizer, useResizer } from 'react-native-vision-camera-resizer';
 import { createSynchronizable, scheduleOnRN } from 'react-native-worklets';
@@ -11,11 +13,14 @@ import {
 } from '../../services/detection';
 import { CAMERA_FRAME_SIZE } from '../../services/scan/Camera';
 
+/** Without it, a camera that shows its preview but delivers no frames would look like empty sand. */
+const FRAME_TIMEOUT = { milliseconds: 5000, message: 'The camera delivered no frame' };
+
 /** What the camera's thread sends to the JavaScript thread. */
 interface ResizedFrame extends FrameSize {
   buffer: ArrayBuffer;
   sourceSize: FrameSize;
-  /** In pixels of the source, zoom included. Only iOS reports it. */
+  /** In pixels of the source, zoom included. Only iOS reports it, and its source is upright. */
   sourceFocalLengthPx: number | undefined;
 }
 
@@ -44,9 +49,6 @@ function sendResizedFrame(
   receiveFrame: (frame: ResizedFrame) => void,
 ): void {
   'worklet';
-  if (frame.orientation !== 'up') {
-    throw new Error(`frame.orientation is "${frame.orientation}", expected "up"`);
-  }
   const resized = resizer.resize(frame);
   try {
     // scheduleOnRN copies the buffer before it returns, so the GPU's memory can be released.
@@ -107,23 +109,22 @@ export function useFrameReader(mode: ScanMode): FrameReader {
   const frameOutput = useFrameOutput({
     targetResolution: CAMERA_FRAME_SIZE,
     pixelFormat: 'yuv',
-    // The camera and the resizer 5.2.1 give "left" and "right" opposite meanings, so the resizer
-    // would turn a sideways frame upside down. An upright frame needs no rotation from it.
-    enablePhysicalBufferRotation: true,
+    // iOS rotates in hardware. Android would rotate even the dropped frames on the CPU, so the
+    // resizer rotates there, with a patch that corrects its direction.
+    enablePhysicalBufferRotation: Platform.OS === 'ios',
     enableCameraMatrixDelivery: true,
     onFrame,
     // Without a handler the library logs a warning for each frame that it drops.
     onFrameDropped: () => {},
   });
 
-  const readFrame = useCallback(
-    () =>
-      new Promise<InputFrame>((resolve, reject) => {
-        request.current = { resolve, reject };
-        isFrameRequested.setBlocking(true);
-      }),
-    [isFrameRequested],
-  );
+  const readFrame = useCallback(() => {
+    const nextFrame = new Promise<InputFrame>((resolve, reject) => {
+      request.current = { resolve, reject };
+    });
+    isFrameRequested.setBlocking(true);
+    return pTimeout(nextFrame, FRAME_TIMEOUT);
+  }, [isFrameRequested]);
 
   return { frameOutput, readFrame };
 }

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import type { Frame } from 'react-native-vision-camera';
 import type { Camera } from '../../../src/services/scan/Camera';
 import { library, startCamera } from './visionCameraMocks';
@@ -50,18 +51,26 @@ test.each([
 });
 
 describe('rotation', () => {
-  test('is left to the camera, which delivers upright frames however its sensor lies', async () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test.each([
+    { platform: 'ios', component: 'camera' },
+    { platform: 'android', component: 'resizer' },
+  ] as const)('is left to the $component on $platform', async ({ platform, component }) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+
     await startCamera();
 
-    expect(library.frameOptions.enablePhysicalBufferRotation).toBe(true);
+    expect(library.frameOptions.enablePhysicalBufferRotation).toBe(component === 'camera');
   });
 
-  test.each(['left', 'right', 'down'] as const)(
-    'rejects a frame that is still rotated %s, whose boxes would miss their teeth',
-    async orientation => {
-      await expect(readFrame(await startCamera(), { orientation })).rejects.toThrow(orientation);
-    },
-  );
+  test('lets a sideways frame through to the resizer', async () => {
+    const sidewaysFields = { width: 1280, height: 720, orientation: 'left' } as const;
+
+    const frame = await readFrame(await startCamera(), sidewaysFields);
+
+    expect(frame).toMatchObject({ width: 360, height: 640, focalLengthPx: 480 });
+  });
 });
 
 describe('the focal length', () => {
@@ -95,6 +104,14 @@ describe('a failure', () => {
 
     await expect(inputFrame).rejects.toThrow('Unsupported input pixel format');
     expect(frame.dispose).toHaveBeenCalledTimes(1);
+  });
+
+  test('to deliver any frame rejects the read', async () => {
+    const inputFrame = (await startCamera()).readFrame();
+
+    jest.advanceTimersByTime(5000);
+
+    await expect(inputFrame).rejects.toThrow('no frame');
   });
 
   test('to create the resizer rejects the read', async () => {
