@@ -17,6 +17,26 @@ function listPermissions(manifestPath: string): string[] {
   );
 }
 
+/** Returns 0 for a file that names no literal version. */
+function readMinimumIosVersion(rubyPath: string): number {
+  const pattern = /(?::ios,|:ios =>|ios:|ios\.deployment_target =) ['"]([\d.]+)['"]/;
+  return Number(pattern.exec(readText(rubyPath))?.[1] ?? 0);
+}
+
+describe('the minimum iOS version', () => {
+  it('lets the camera deliver frames during a recording', () => {
+    expect(readMinimumIosVersion('ios/Podfile')).toBeGreaterThanOrEqual(16);
+  });
+
+  it('is the same in the Podfile and the Xcode project', () => {
+    for (const settings of Object.values(buildSettingsByConfiguration)) {
+      expect(Number(settings.IPHONEOS_DEPLOYMENT_TARGET)).toBe(
+        readMinimumIosVersion('ios/Podfile'),
+      );
+    }
+  });
+});
+
 describe('linked libraries', () => {
   it('add no Android permission that the app neither requests nor removes', () => {
     const libraryPermissions = libraries
@@ -30,17 +50,12 @@ describe('linked libraries', () => {
     );
   });
 
-  it('set the minimum iOS version of the Podfile and the Xcode project', () => {
-    const minimumPattern = /(?::ios,|:ios =>|ios:|ios\.deployment_target =) ['"]([\d.]+)['"]/;
+  it("support the Podfile's minimum iOS version", () => {
     const minimumVersions = libraries.map(({ platforms }) =>
-      Number(minimumPattern.exec(readText(platforms.ios.podspecPath))?.[1] ?? 0),
+      readMinimumIosVersion(platforms.ios.podspecPath),
     );
-    const requiredVersion = Math.max(...minimumVersions);
 
-    expect(Number(minimumPattern.exec(readText('ios/Podfile'))?.[1])).toBe(requiredVersion);
-    for (const settings of Object.values(buildSettingsByConfiguration)) {
-      expect(Number(settings.IPHONEOS_DEPLOYMENT_TARGET)).toBe(requiredVersion);
-    }
+    expect(Math.max(...minimumVersions)).toBeLessThanOrEqual(readMinimumIosVersion('ios/Podfile'));
   });
 
   it('pin the native ONNX Runtime to the version of its JavaScript package', () => {
