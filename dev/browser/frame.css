@@ -24,7 +24,7 @@ body {
 #controls {
   box-sizing: border-box;
   width: 340px;
-  max-height: min(864px, 100vh - 16px);
+  height: min(864px, 100vh - 16px);
   padding: 20px;
   overflow-y: auto;
   border-radius: 16px;

@@ -25,7 +25,12 @@ function useFeed(onStateChange: CameraViewProps['onStateChange']): CameraFeed | 
       closeFeed();
       const currentOpening = openFeed().catch(error => {
         logEvent(`Could not open the scene: ${error.message}`);
-        onStateChange({ status: 'failed', error });
+        if (sceneControl.getValue() === 'beach') {
+          onStateChange({ status: 'failed', error });
+        } else {
+          // A failure would unmount this view, and the panel could then open no other scene.
+          sceneControl.setValue('beach');
+        }
       });
       opening = currentOpening;
       opening.then(openedFeed => opening === currentOpening && setFeed(openedFeed ?? null));

@@ -35,6 +35,20 @@ test("the developer's own photo goes through the model", async () => {
   expect(await getAlerts(phone)).toEqual(['Vibration', 'Chime']);
 });
 
+test('a file that is no picture returns the camera to the beach', async () => {
+  const phone = await openPhone({ controls: { cameraPermission: 'granted' } });
+  const boxes = phone.page.getByTestId('detection-box');
+  await boxes.first().waitFor();
+
+  const chooser = phone.page.waitForEvent('filechooser');
+  await phone.runAction('chooseFile');
+  await (await chooser).setFiles('package.json');
+  await phone.page.waitForFunction(() => /Could not open/.test(window.preview.getEvents().join()));
+  await boxes.first().waitFor();
+
+  expect(await phone.getText('The camera stopped').count()).toBe(0);
+});
+
 test('a tap on the picture passes between the controls and focuses the camera', async () => {
   const phone = await openPhone({ controls: { cameraPermission: 'granted' } });
   await phone.page.getByRole('switch', { name: 'Torch' }).waitFor();
