@@ -6,6 +6,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Credit } from '../../src/models/Credit';
 import { buildOpenCoastMask } from './tides/buildOpenCoastMask';
+import { findMistimedStations } from './tides/findMistimedStations';
 import { isEligible, packStations } from './tides/packStations';
 import { readSeaRings, readSourceStations, type SourceStation } from './tides/readSources';
 
@@ -34,8 +35,9 @@ function writeJson(fileName: string, value: unknown): void {
 
 async function buildTideData(): Promise<void> {
   const stations = (await readSourceStations()).filter(isEligible);
-  console.log(`${stations.length} stations`);
-  writeJson('stations.json', packStations(stations));
+  const mistimedIds = findMistimedStations(stations);
+  console.log(`${stations.length} stations. Mistimed: ${mistimedIds.join(', ')}`);
+  writeJson('stations.json', { ...packStations(stations), mistimedIds });
   writeJson('open-coast.json', buildOpenCoastMask(readSeaRings()));
   writeJson('credits.json', [...listStationCredits(stations), COASTLINE_CREDIT]);
 }

@@ -40,5 +40,7 @@ export interface OpenCoastMask {
 export interface TideData {
   stations: StationRow[];
   harmonics: HarmonicsRow[];
+  /** Stations whose phases contradict their neighbours'. No beach uses them. */
+  mistimedIds: string[];
   openCoast: OpenCoastMask;
 }

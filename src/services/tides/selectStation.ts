@@ -9,6 +9,7 @@ const MAX_CANDIDATE_DISTANCE_KM = 40;
 const MAX_CANDIDATE_COUNT = 40;
 /** A candidate with a much smaller tide than the nearest station is further from the ocean. */
 const MIN_AMPLITUDE_RATIO = 0.75;
+const MAX_EBB_DELAY_MINUTES = 90;
 const DISTANCE_COST_MINUTES_PER_KM = 3;
 const DIURNAL_FORM_FACTOR = 3;
 /** M2 is the main lunar constituent. */
@@ -25,6 +26,7 @@ function listNearbyRows(data: TideData, point: Coordinates): NearbyRow[] {
   const maxLatDifference = MAX_STATION_DISTANCE_KM / MIN_KM_PER_LATITUDE_DEGREE;
   return data.stations
     .filter(row => Math.abs(row[2] - point.lat) <= maxLatDifference)
+    .filter(([id]) => !data.mistimedIds.includes(id))
     .map(row => ({ row, distanceKm: computeDistanceKm(point, { lat: row[2], lng: row[3] }) }))
     .filter(({ distanceKm }) => distanceKm <= MAX_STATION_DISTANCE_KM)
     .sort((first, second) => first.distanceKm - second.distanceKm);
@@ -55,16 +57,25 @@ function getM2AmplitudeM(station: HarmonicStation): number {
   return getConstituent(station, 'M2').amplitude * (station.offsets?.high.heightRatio ?? 1);
 }
 
-function getArrivalMinutes(station: HarmonicStation): number {
-  const { offsets } = station;
-  const delayMinutes = offsets ? (offsets.high.delayMinutes + offsets.low.delayMinutes) / 2 : 0;
-  return (getConstituent(station, 'M2').phase / 360) * M2_PERIOD_MINUTES + delayMinutes;
+function getDelayMinutes({ offsets }: HarmonicStation): number {
+  return offsets ? (offsets.high.delayMinutes + offsets.low.delayMinutes) / 2 : 0;
 }
 
-/** How much later the tide reaches `station` than `baseline`, within half a period either way. */
+/** A shallow bay drains slowly, which delays its lows much more than its highs. */
+function hasSlowEbb({ offsets }: HarmonicStation): boolean {
+  return (
+    offsets !== null && offsets.low.delayMinutes - offsets.high.delayMinutes > MAX_EBB_DELAY_MINUTES
+  );
+}
+
+/**
+ * How much later the tide reaches `station` than `baseline`. Only the phases are cyclic: wrapping
+ * the delays too would make a station that is seven hours late seem five hours early.
+ */
 function computeLagMinutes(station: HarmonicStation, baseline: HarmonicStation): number {
-  const lagMinutes = getArrivalMinutes(station) - getArrivalMinutes(baseline);
-  return lagMinutes - Math.round(lagMinutes / M2_PERIOD_MINUTES) * M2_PERIOD_MINUTES;
+  const cycles = (getConstituent(station, 'M2').phase - getConstituent(baseline, 'M2').phase) / 360;
+  const phaseLagMinutes = (cycles - Math.round(cycles)) * M2_PERIOD_MINUTES;
+  return phaseLagMinutes + getDelayMinutes(station) - getDelayMinutes(baseline);
 }
 
 /**
@@ -86,7 +97,8 @@ export function selectStation(data: TideData, point: Coordinates): HarmonicStati
     .filter(({ distanceKm }) => distanceKm <= MAX_CANDIDATE_DISTANCE_KM)
     .slice(0, MAX_CANDIDATE_COUNT)
     .map(({ row, distanceKm }) => ({ station: unpackStation(data, row), distanceKm }))
-    .filter(({ station }) => !isDiurnal(station) && getM2AmplitudeM(station) >= minAmplitudeM)
+    .filter(({ station }) => !isDiurnal(station) && !hasSlowEbb(station))
+    .filter(({ station }) => getM2AmplitudeM(station) >= minAmplitudeM)
     .map(({ station, distanceKm }) => ({
       station,
       cost: computeLagMinutes(station, nearest) + DISTANCE_COST_MINUTES_PER_KM * distanceKm,

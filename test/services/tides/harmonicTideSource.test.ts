@@ -13,6 +13,18 @@ describe('findStation', () => {
     expect((await source.findStation(lat, lng))?.name).toContain(expectedName);
   });
 
+  test('does not mistake a station that is seven hours late for an early one', async () => {
+    expect((await source.findStation(24.546, -81.785))?.name).toBe('Key West');
+  });
+
+  test('passes over a bay station whose early highs offset its late lows', async () => {
+    expect((await source.findStation(38.345, -75.076))?.name).toBe('Ocean City (Fishing Pier)');
+  });
+
+  test("passes over a station whose phases are hours ahead of all its neighbours'", async () => {
+    expect((await source.findStation(29.661, -84.863))?.name).toBe('St. George Island');
+  });
+
   test('takes the nearest station inside a bay', async () => {
     expect((await source.findStation(38.983, -76.48))?.name).toContain('Annapolis');
   });
