@@ -15,6 +15,7 @@ export interface SourcePlace extends Coordinates {
 
 export interface SourceTown extends SourcePlace {
   alternateNames: string[];
+  timeZone: string;
 }
 
 export interface SourceZipCode extends Coordinates {
@@ -54,6 +55,7 @@ export function readTowns(): SourceTown[] {
       lng: Number(columns[5]),
       regionCode: [columns[8], columns[10], columns[11]].join('.'),
       population: Number(columns[14]),
+      timeZone: columns[17],
     }));
 }
 

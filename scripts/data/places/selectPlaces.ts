@@ -126,6 +126,9 @@ export function selectPlaces(
     const hostTown = findPlace(town, beach.region, beach);
     if (hostTown) {
       hostTown.hasFossilBeach = true;
+    } else if (town !== '') {
+      // The sources lack the town, so its name finds the beach.
+      place.aliases.push(town);
     }
   }
 

@@ -32,6 +32,14 @@ export function isAfterBoundary(tokens: Token[], start: number): boolean {
   return start === 0 || tokens[start].isAfterComma || isCompleteStreet(tokens.slice(0, start));
 }
 
+/** Like `isAfterBoundary`, but "Beach" also separates a coastal town, as in "Lido Beach Sarasota". */
+export function hasClearStart(tokens: Token[], { place, start }: NameMatch): boolean {
+  return (
+    isAfterBoundary(tokens, start) ||
+    (tokens[start - 1].word === 'beach' && place.kind !== 'inland')
+  );
+}
+
 /** The prefixes under which to look for names that the span only begins. */
 function listPrefixes(tokens: Token[], start: number, end: number): string[] {
   const span = tokens.slice(start, end);

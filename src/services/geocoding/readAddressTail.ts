@@ -40,7 +40,9 @@ function isPostcodePart(token: Token, place: Place, earlierParts: Token[]): bool
   if (place.region.countryCode === 'US') {
     return US_POSTCODE_PART.test(token.folded);
   }
-  const isDutchSuffix = /^\d{4} [a-z]{2}$/.test(`${earlierParts.at(-1)?.folded} ${token.folded}`);
+  const isDutchSuffix =
+    place.region.countryCode === 'NL' &&
+    /^\d{4} [a-z]{2}$/.test(`${earlierParts.at(-1)?.folded} ${token.folded}`);
   return isDutchSuffix || (hasDigit(token) && POSTCODE_PART.test(token.folded));
 }
 

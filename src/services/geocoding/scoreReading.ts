@@ -1,4 +1,4 @@
-import { isAfterBoundary, type NameMatch } from './findNameMatches';
+import { hasClearStart, type NameMatch } from './findNameMatches';
 import type { PlaceIndex } from './PlaceIndex';
 import type { AddressTail } from './readAddressTail';
 import { createSearchKey, joinWords, type Token } from './tokenize';
@@ -62,7 +62,7 @@ export function scoreReading(index: PlaceIndex, tokens: Token[], parsed: ParsedA
     lengthenedTown: street !== '' && (isShortened || (isUnfinished && place.town !== '')),
     unknownToken: tail.unknownTokenCount,
     commaInName: tokens.slice(start + 1, end).some(token => token.isAfterComma),
-    noBoundary: !isAfterBoundary(tokens, start),
+    noBoundary: !hasClearStart(tokens, match),
     foreignPostcode: countryCode !== 'US' && postcode !== '',
     distinctivePostcode: DISTINCTIVE_POSTCODES[countryCode]?.test(postcode || street) ?? false,
     matchingZipCode: zipCodeStatus === 'matching',

@@ -1,13 +1,13 @@
 import type { Coordinates } from '../../models/Coordinates';
 import { computeDistanceKm } from '../../utils/geo';
-import { findNameMatches, isAfterBoundary, type NameMatch } from './findNameMatches';
+import { findNameMatches, hasClearStart, isAfterBoundary, type NameMatch } from './findNameMatches';
 import { formatAddress, hasTrailingPostcode } from './formatAddress';
 import type { AddressMatch } from './Geocoder';
 import type { Place } from './placeData';
 import type { PlaceIndex } from './PlaceIndex';
-import { readAddressTail } from './readAddressTail';
+import { type AddressTail, readAddressTail } from './readAddressTail';
 import { scoreReading } from './scoreReading';
-import { formatStreet } from './streets';
+import { formatStreet, hasDigit } from './streets';
 import { joinWords, type Token, tokenize } from './tokenize';
 
 export const MAX_SEARCH_LENGTH = 200;
@@ -22,6 +22,9 @@ const ZIP_CODE_ALONE_SCORE = 14;
 const MAX_SCORE_SHORTFALL = 9;
 /** Keeps Russell Gardens below Russell in the results for "Russell NY". */
 const SHORTENED_NAME_PROMINENCE_FACTOR = 0.25;
+
+/** That of a coastal town of about 50,000 people, or of a small one with a fossil beach. */
+const MIN_UNSUPPORTED_PROMINENCE = 23;
 
 interface Reading {
   textScore: number;
@@ -63,6 +66,19 @@ function createMatch(place: Place, address: string, street: string, at: Coordina
   return { address, placeName: place.name, kind, lat: at.lat, lng: at.lng };
 }
 
+/**
+ * Whether the name is more likely the end of an unknown name: "Bald Head Island" is not in the town
+ * of Island, Kentucky. A boundary, a number or a region supports a name, and so does prominence.
+ */
+function isEndOfUnknownName(tokens: Token[], match: NameMatch, tail: AddressTail): boolean {
+  return (
+    !hasClearStart(tokens, match) &&
+    !tokens.some(hasDigit) &&
+    tail.regionTokenCount === 0 &&
+    match.place.prominence < MIN_UNSUPPORTED_PROMINENCE
+  );
+}
+
 function readNameMatch(
   index: PlaceIndex,
   query: Query,
@@ -72,7 +88,7 @@ function readNameMatch(
   const { tokens, zipCode } = query;
   const { place, start, end, isPartial } = match;
   const tail = readAddressTail(index, tokens, match, matches);
-  if (tail === null) {
+  if (tail === null || isEndOfUnknownName(tokens, match, tail)) {
     return null;
   }
   const isInUs = place.region.countryCode === 'US';

@@ -1,5 +1,5 @@
-/** Dotted initials such as "N.C.", or a run of anything but separators. */
-const TOKEN_PATTERN = /(?:[a-z]\.)+[a-z]\b\.?|[^\s,;:./()#–—-]+/gi;
+/** Dotted initials such as "N.C.", the state in "FL34285", or a run of anything but separators. */
+const TOKEN_PATTERN = /(?:[a-z]\.)+[a-z]\b\.?|[a-z]{2}(?=\d{5})|[^\s,;:./()#–—-]+/gi;
 
 /** Letters that Unicode decomposition leaves whole. */
 const LETTER_FOLDS = new Map(

@@ -2,6 +2,7 @@ import lookUpTimeZone from '@photostructure/tz-lookup';
 import type { Coordinates } from '../../models/Coordinates';
 import type { TimeSpan } from '../../models/TimeSpan';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../utils/time';
+import { findBorderTownZone } from './borderTowns';
 import { floorToStep } from './timeSpans';
 
 /** Every UTC offset in use is a multiple of this. */
@@ -26,7 +27,7 @@ function getDayFormat(timeZone: string): Intl.DateTimeFormat {
 
 /** The IANA zone at `coordinates`, or `phoneTimeZone` if the OS is too old to know that zone. */
 export function findTimeZone({ lat, lng }: Coordinates, phoneTimeZone: string): string {
-  const timeZone = lookUpTimeZone(lat, lng);
+  const timeZone = findBorderTownZone({ lat, lng }) ?? lookUpTimeZone(lat, lng);
   try {
     getDayFormat(timeZone);
     return timeZone;

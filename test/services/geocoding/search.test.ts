@@ -70,6 +70,7 @@ testFirstAddress('reads ZIP codes', [
   ['02554-1234', 'Nantucket, MA 02554-1234'],
   ['4100 Harbor Dr, FL 34285, USA', '4100 Harbor Dr, Venice, FL 34285'],
   ['Bristol 02809', 'Bristol, RI 02809'],
+  ['venice fl34285', 'Venice, FL 34285'],
 ]);
 
 testFirstAddress('keeps foreign postcodes', [
@@ -86,6 +87,16 @@ testFirstAddress('completes unfinished text', [
   ['st aug', 'Saint Augustine, FL'],
   ['4100 Harbor Dr, Ven', '4100 Harbor Dr, Venice, FL'],
   ['folly beach south c', 'Folly Beach, SC'],
+]);
+
+testFirstAddress('reads a town after an unlisted spot', [
+  ['Lido Beach Sarasota', 'Lido Beach, Sarasota, FL'],
+  ['Sunset Beach Treasure Island', 'Sunset Beach, Treasure Island, FL'],
+  ['north jetty nokomis', 'North Jetty, Nokomis, FL'],
+]);
+
+testFirstAddress('finds a listed beach by a town that the sources lack', [
+  ['caldera chile', 'Bahía Inglesa, Caldera, Atacama, Chile'],
 ]);
 
 test('ranks a coastal town above a larger inland namesake', async () => {
@@ -113,6 +124,8 @@ test.each([
   ['a street without a town', '4100 Harbor Dr'],
   ['an unfinished street', '4100 Harbor'],
   ['an unknown town in a state that has a namesake town', '123 Ocean Dr, Nowhereville, Florida'],
+  ["an unknown name that ends in a small town's name", 'Bald Head Island'],
+  ['a street that looks like a Dutch postcode', 'Venice, 4100 Harbor Dr'],
   ['a town in the wrong state', 'Wilmington South Carolina'],
 ])('finds no match for %s', async (_, text) => {
   expect(await geocoder.search(text)).toEqual([]);

@@ -11,6 +11,15 @@ describe('findTimeZone', () => {
     expect(findTimeZone(CASPERSEN, 'America/Los_Angeles')).toBe('America/New_York');
   });
 
+  test.each([
+    ['Eastport, Maine', 44.906, -66.985, 'America/New_York'],
+    ['Wrangell, Alaska', 56.487, -132.398, 'America/Sitka'],
+    ['Kirra Beach, Queensland', -28.166, 153.531, 'Australia/Brisbane'],
+    ['Fingal Head, New South Wales', -28.2, 153.567, 'Australia/Sydney'],
+  ])('gives the zone on the correct side of a border at %s', (_, lat, lng, expectedZone) => {
+    expect(findTimeZone({ lat, lng }, 'UTC')).toBe(expectedZone);
+  });
+
   test("gives the phone's zone when the OS does not know the beach's", () => {
     jest.spyOn(Intl, 'DateTimeFormat').mockImplementation(() => {
       throw new RangeError('Invalid timezone name');
