@@ -1,5 +1,6 @@
 /** Prints predicted highs and lows with the app's own code. */
 import { parseArgs } from 'node:util';
+import { isValid, parseISO } from 'date-fns';
 import * as v from 'valibot';
 import { latitudeSchema, longitudeSchema } from '../src/models/Coordinates';
 import type { TideExtreme } from '../src/models/TideExtreme';
@@ -26,7 +27,16 @@ const optionsSchema = v.object({
   ),
   station: v.optional(v.string()),
   from: v.optional(
-    v.message(v.pipe(v.string(), v.regex(/^\d{4}-\d\d-\d\d/), v.toDate()), FROM_MESSAGE),
+    v.message(
+      v.pipe(
+        v.string(),
+        v.regex(/^\d{4}-\d\d-\d\d/),
+        // `Date` alone would read 31 February as 3 March.
+        v.check(text => isValid(parseISO(text))),
+        v.toDate(),
+      ),
+      FROM_MESSAGE,
+    ),
   ),
   days: v.optional(
     v.message(
@@ -80,7 +90,8 @@ function printTable(station: HarmonicStation, extremes: TideExtreme[]): void {
   console.log(`Times in UTC, heights above ${station.datum}. ${accuracy}Not for navigation.\n`);
   for (const { time, type, heightM } of extremes) {
     const dateTime = time.slice(0, 16).replace('T', ' ');
-    console.log(`${dateTime}  ${type.padEnd(4)} ${heightM.toFixed(2).padStart(6)} m`);
+    const height = heightM.toFixed(2).replace('-0.00', '0.00');
+    console.log(`${dateTime}  ${type.padEnd(4)} ${height.padStart(6)} m`);
   }
 }
 
