@@ -6,8 +6,11 @@ import { assertFreeSpace } from './workDirectory';
 import type { TaskOptions, ZipEntry } from './ZipArchiver';
 import type { PickedZip } from './ZipPicker';
 
-/** An absolute path, a drive letter, a ".." segment or a NUL character. */
-const UNSAFE_PATH_PATTERN = /^[/\\]|^[a-z]:|(^|[/\\])\.\.([/\\]|$)|\0/i;
+/**
+ * An absolute path, a drive letter, a ".." segment or a NUL character. A lone "/" is the entry that
+ * some tools write for the zip's own root.
+ */
+const UNSAFE_PATH_PATTERN = /^[/\\].|^[a-z]:|(^|[/\\])\.\.([/\\]|$)|\0/is;
 const ZIP_NAME = 'backup.zip';
 const EXTRACTION_DIRECTORY = 'extracted';
 

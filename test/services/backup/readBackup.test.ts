@@ -45,10 +45,12 @@ describe('a backup that was zipped again', () => {
   };
 
   test.each([
-    ['in a wrapping folder', prefixZipPaths(fixture, 'Sauvegarde été (1)/')],
-    ['in two wrapping folders', prefixZipPaths(fixture, 'Downloads/Backup/')],
+    ['in a wrapping directory', prefixZipPaths(fixture, 'Sauvegarde été (1)/')],
+    ['in two wrapping directories', prefixZipPaths(fixture, 'Downloads/Backup/')],
     ['with backslashes', prefixZipPaths(fixture, 'Backup\\')],
     ['with __MACOSX', addZipFiles(prefixZipPaths(fixture, 'Backup/'), finderFiles)],
+    ['with a "./" entry', addZipFiles(prefixZipPaths(fixture, './'), { './': new Uint8Array() })],
+    ['with a "/" entry', addZipFiles(fixture, { '/': new Uint8Array() })],
     ['with Thumbs.db', addZipFiles(fixture, { 'Thumbs.db': encodeText('cache') })],
     [
       'with byte-order marks',
