@@ -131,11 +131,21 @@ test('progress is shown', async () => {
 test('Cancel returns to the overview and shares nothing', async () => {
   stallZipping();
   await startBackup();
+  await finishTransitions();
 
   await pressButton('Cancel');
 
   expect(screen.getByText('Back up now')).toBeVisible();
   expect(services.shareSheet.shareContent).not.toHaveBeenCalled();
+});
+
+test('the second tap of a double tap does not cancel the backup', async () => {
+  stallZipping();
+  await startBackup();
+
+  await pressButton('Cancel');
+
+  expect(screen.getByText('Making your backup')).toBeVisible();
 });
 
 test('going back during a backup asks first, and then cancels it', async () => {

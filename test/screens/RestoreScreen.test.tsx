@@ -8,6 +8,7 @@ import {
   changeManifest,
   encodeText,
   readFixture,
+  readZipJson,
   removeZipFiles,
 } from '../helpers/backupZips';
 import {
@@ -17,6 +18,7 @@ import {
   pressControl,
   renderApp,
 } from '../helpers/renderApp';
+import { buildFind, storeFinds } from '../helpers/storedFinds';
 import type { StoredSlices } from '../helpers/storedSlices';
 
 const fixture = readFixture();
@@ -100,6 +102,15 @@ test('missing media are reported after the restore', async () => {
   expect(screen.getByText(/Missing from this backup: 2 photos and videos/)).toBeVisible();
 });
 
+test("the preview says how many of the phone's photos a restore removes", async () => {
+  const [{ id }] = readZipJson(fixture, 'finds-1.json');
+  storeFinds(services, [buildFind({ id, updatedAt: '2026-01-01T00:00:00.000Z' })]);
+
+  await chooseZip(fixture);
+
+  expect(screen.getByText(/Restoring removes 1 photo or video/)).toBeVisible();
+});
+
 test('the preview says which favourites will be read-only', async () => {
   await chooseZip(fixture, { favourites: { items: [buildFavourite('mine', 0)] } });
 
@@ -132,6 +143,7 @@ test('Cancel during extraction restores nothing', async () => {
   services.zipArchiver.extractZip = (_zipPath, _directory, { signal }) =>
     new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
   await pressButton('Restore');
+  await finishTransitions();
 
   await pressButton('Cancel');
 

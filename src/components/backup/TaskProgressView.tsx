@@ -1,8 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import { colors, radii, spacing } from '../../styles';
 import { AppText, Button, type IconName, StatusView } from '../common';
+
+/** Cancel appears where the button that started the task was, so a double tap would press it. */
+const CANCEL_DELAY_MS = 400;
 
 interface TaskProgressViewProps {
   icon: IconName;
@@ -19,6 +22,13 @@ export function TaskProgressView({
   onCancel,
 }: TaskProgressViewProps): ReactNode {
   const { formatNumber } = useFormatter();
+  const [canCancel, setCanCancel] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setCanCancel(true), CANCEL_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <StatusView
       icon={icon}
@@ -44,7 +54,7 @@ export function TaskProgressView({
           </AppText>
         </View>
       )}
-      <Button label="Cancel" variant="outline" onPress={onCancel} />
+      <Button label="Cancel" variant="outline" isDisabled={!canCancel} onPress={onCancel} />
     </StatusView>
   );
 }

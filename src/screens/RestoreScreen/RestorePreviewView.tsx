@@ -46,6 +46,12 @@ export function RestorePreviewView({
         detail={`${formatMediaCount(mediaCount, formatter)}\n${favourites}`}
       />
       {!hasChanges && <Notice message="This backup has no finds or favourites to add." />}
+      {plan.removedMediaCount > 0 && (
+        <Notice
+          tone="warning"
+          message={`Restoring removes ${formatMediaCount(plan.removedMediaCount, formatter)} from finds that this backup replaces. Back up this phone first to keep a copy.`}
+        />
+      )}
       <PlanDetails title="Compared with this phone" backup={backup} plan={plan} />
       <ListGroup>
         <SwitchRow

@@ -30,6 +30,10 @@ export function getBaseName(path: string): string {
   return path.slice(Math.max(path.lastIndexOf('/'), path.lastIndexOf('\\')) + 1);
 }
 
+export function parseMediaPath(path: string): { findId: string; isThumbnail: boolean } {
+  return { findId: getBaseName(path).split('_')[0], isThumbnail: path.endsWith('_thumbnail.jpg') };
+}
+
 /** The ISO pattern also accepts forms that `Date` cannot parse, such as an offset of "+01". */
 function isParsableTime(timestamp: string): boolean {
   return Number.isFinite(Date.parse(timestamp));

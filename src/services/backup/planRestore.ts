@@ -1,7 +1,7 @@
 import type { FavouriteLocation } from '../../models/FavouriteLocation';
-import { type Find, listMediaPaths } from '../../models/Find';
+import { type Find, listMediaPaths, MAX_MEDIA_COUNT, type Media } from '../../models/Find';
 import type { StoredFinds } from '../finds/findRecords';
-import { getBaseName } from './backupFormat';
+import { getBaseName, parseMediaPath } from './backupFormat';
 import type { Backup } from './readBackup';
 
 interface PhoneContents extends StoredFinds {
@@ -26,42 +26,82 @@ export interface RestorePlan {
   readOnlyFavouriteCount: number;
   /** Photos and videos of the backup's finds that neither the backup nor the phone has. */
   missingMediaCount: number;
+  /** Photos and videos on the phone that the restored versions of their finds do not list. */
+  removedMediaCount: number;
+}
+
+/**
+ * Returns the newer version. If that is `backupFind` and one of its photos or videos is missing,
+ * it also keeps the media of `phoneFind`, which would otherwise be deleted with no replacement.
+ */
+function mergeFind(
+  backupFind: Find,
+  phoneFind: Find,
+  isAvailable: (media: Media) => boolean,
+): Find {
+  if (Date.parse(phoneFind.updatedAt) >= Date.parse(backupFind.updatedAt)) {
+    return phoneFind;
+  }
+  const backupPaths = new Set(backupFind.media.map(media => media.localUri));
+  const phoneOnlyMedia = phoneFind.media.filter(
+    media => isAvailable(media) && !backupPaths.has(media.localUri),
+  );
+  if (phoneOnlyMedia.length === 0 || backupFind.media.every(isAvailable)) {
+    return backupFind;
+  }
+  const media = [
+    ...backupFind.media.filter(isAvailable),
+    ...phoneOnlyMedia,
+    ...backupFind.media.filter(item => !isAvailable(item)),
+  ];
+  return {
+    ...backupFind,
+    media: media.slice(0, MAX_MEDIA_COUNT).map((item, order) => ({ ...item, order })),
+  };
+}
+
+/** Counts files, because a damaged record has no list of its media. */
+function countRemovedMedia(findChanges: FindChange[], phonePaths: string[]): number {
+  const changedIds = new Set(findChanges.map(({ find }) => find.id));
+  const keptPaths = new Set(findChanges.flatMap(({ find }) => listMediaPaths(find.media)));
+  return phonePaths
+    .filter(path => !keptPaths.has(path))
+    .map(parseMediaPath)
+    .filter(({ findId, isThumbnail }) => changedIds.has(findId) && !isThumbnail).length;
 }
 
 function planFinds(
   backup: Backup,
   phone: PhoneContents,
-): Pick<RestorePlan, 'findChanges' | 'missingMediaCount'> {
+): Pick<RestorePlan, 'findChanges' | 'missingMediaCount' | 'removedMediaCount'> {
   const phoneFinds = new Map(phone.finds.map(find => [find.id, find]));
   const damagedIds = new Set(phone.unreadableIds);
   const phonePaths = new Set(phone.mediaPaths);
   const isInBackup = (path: string): boolean => backup.archive.hasFile(getBaseName(path));
+  const isAvailable = ({ localUri }: Media): boolean =>
+    phonePaths.has(localUri) || isInBackup(localUri);
 
   const findChanges: FindChange[] = [];
   let missingMediaCount = 0;
   for (const backupFind of backup.finds) {
     const phoneFind = phoneFinds.get(backupFind.id);
-    const isPhoneCurrent =
-      phoneFind !== undefined &&
-      Date.parse(phoneFind.updatedAt) >= Date.parse(backupFind.updatedAt);
-    const find = isPhoneCurrent ? phoneFind : backupFind;
+    const find = phoneFind ? mergeFind(backupFind, phoneFind, isAvailable) : backupFind;
     // A path is never reused for other content, so a file that the phone has is left alone.
     const restoredPaths = [...new Set(listMediaPaths(find.media))].filter(
       path => !phonePaths.has(path) && isInBackup(path),
     );
-    missingMediaCount += find.media.filter(
-      ({ localUri }) => !phonePaths.has(localUri) && !isInBackup(localUri),
-    ).length;
+    missingMediaCount += find.media.filter(media => !isAvailable(media)).length;
 
     if (phoneFind === undefined) {
       findChanges.push({ kind: damagedIds.has(find.id) ? 'repair' : 'add', find, restoredPaths });
-    } else if (!isPhoneCurrent) {
+    } else if (find !== phoneFind) {
       findChanges.push({ kind: 'update', find, restoredPaths });
     } else if (restoredPaths.length > 0) {
       findChanges.push({ kind: 'repair', find, restoredPaths });
     }
   }
-  return { findChanges, missingMediaCount };
+  const removedMediaCount = countRemovedMedia(findChanges, phone.mediaPaths);
+  return { findChanges, missingMediaCount, removedMediaCount };
 }
 
 function planFavourites(

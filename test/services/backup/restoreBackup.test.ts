@@ -1,4 +1,4 @@
-import { type Find, listMediaPaths } from '../../../src/models/Find';
+import { type Find, listMediaPaths, MAX_MEDIA_COUNT } from '../../../src/models/Find';
 import { DEFAULT_SETTINGS } from '../../../src/models/Settings';
 import { restoreBackup } from '../../../src/store/backup/restoreThunks';
 import { selectEditableFavourites } from '../../../src/store/favourites/favouritesSlice';
@@ -131,6 +131,58 @@ describe('missing media', () => {
     await phone.restoreZip(readFixture());
 
     expect((await phone.restoreZip(zipWithoutPhotos)).missingMediaCount).toBe(0);
+  });
+});
+
+describe('a newer version whose media are not in the zip', () => {
+  const createZipWithoutMedia = async (find: Find) =>
+    removeZipFiles(await createZip([find]), /\.jpg$/);
+
+  test("is restored with the phone's media first", async () => {
+    const phone = await BackupPhone.create([older]);
+
+    await phone.restoreZip(await createZipWithoutMedia(newer));
+
+    const media = [older.media[0], { ...newer.media[0], order: 1 }];
+    expect(phone.getFinds()).toEqual([{ ...newer, media }]);
+    expect(listDocuments(phone)).toEqual(listMediaPaths(older.media));
+  });
+
+  test('keeps the files that both versions list', async () => {
+    const phone = await BackupPhone.create([older]);
+
+    await phone.restoreZip(await createZipWithoutMedia({ ...newer, media: older.media }));
+
+    expect(listDocuments(phone)).toEqual(listMediaPaths(older.media));
+  });
+
+  test('drops the missing references when the media limit is reached', async () => {
+    const { media } = buildFind({ id: 'a' }, Array(MAX_MEDIA_COUNT).fill('photo'));
+    const phone = await BackupPhone.create([{ ...older, media }]);
+
+    await phone.restoreZip(await createZipWithoutMedia(newer));
+
+    expect(phone.getFinds()).toEqual([{ ...newer, media }]);
+  });
+});
+
+describe("the plan counts the phone's media", () => {
+  test('that a newer version does not list', async () => {
+    const phone = await BackupPhone.create([older, buildFind({ id: 'b' })]);
+
+    const { plan } = await phone.openZip(await createZip([newer]));
+
+    expect(plan.removedMediaCount).toBe(1);
+  });
+
+  test('that only a damaged record listed', async () => {
+    const { services } = await BackupPhone.create([newer]);
+    services.storage.values.set('find:a', '{');
+    const phone = await BackupPhone.launch(services);
+
+    const { plan } = await phone.openZip(await createZip([older]));
+
+    expect(plan.removedMediaCount).toBe(1);
   });
 });
 
