@@ -11,9 +11,9 @@ import torch
 from .calibration import calibrate_detector
 from .export import export_detector
 from .mining import load_networks
-from .networks.detector import Calibration, Detector
-from .train_proposer import train_proposer
+from .networks.detector import Detector
 from .train_classifiers import train_classifiers
+from .train_proposer import train_proposer
 from .workspace import Workspace, limit_threads
 
 MODEL_PATH = Path(__file__).parents[2] / "assets/models/tooth-detector.onnx"
@@ -60,7 +60,7 @@ def main() -> None:
         if arguments.classifier_rounds > 0:
             train_classifiers(workspace, executor, arguments.classifier_rounds)
 
-    detector = Detector(*load_networks(workspace), Calibration())
+    detector = Detector(*load_networks(workspace))
     calibrate_detector(workspace, detector)
     export_detector(detector, arguments.output)
 

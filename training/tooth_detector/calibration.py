@@ -5,10 +5,9 @@ import math
 
 import torch
 from torch import Tensor
-from torch.nn import functional
 
 from .mining import label_candidates
-from .networks.detector import Calibration, Detector
+from .networks.detector import Detector
 from .synthesis.scenes import Scene, compose_empty_scene, compose_scene
 from .workspace import Workspace
 
@@ -36,30 +35,22 @@ def compose_holdout_scenes(workspace: Workspace) -> list[Scene]:
     ]
 
 
-def score_scene(detector: Detector, scene: Scene) -> Tensor:
-    """Return rows of proposer logit, verifier logit and label for the detections in `scene`."""
+def describe_scene(detector: Detector, scene: Scene) -> Tensor:
+    """Return a row of features, then the label, for each candidate in `scene`."""
     with torch.no_grad():
-        *logits, boxes = detector.score_candidates(torch.from_numpy(scene.pixels)[None])
+        features, boxes = detector.describe_candidates(torch.from_numpy(scene.pixels)[None])
     targets, is_labelled = label_candidates(scene, boxes)
-    return torch.stack([*logits, targets[:, 0]], dim=1)[is_labelled]
+    return torch.cat([features, targets[:, :1]], dim=1)[is_labelled]
 
 
-def fit_calibration(rows: Tensor) -> Calibration:
-    """Fit a logistic regression to the `rows` of `score_scene`, and map it to confidence."""
-    weights = torch.zeros(3, requires_grad=True)
-    optimizer = torch.optim.LBFGS([weights], max_iter=100, line_search_fn="strong_wolfe")
-
-    def compute_loss() -> Tensor:
-        optimizer.zero_grad()
-        logits = rows[:, :2] @ weights[:2] + weights[2]
-        loss = functional.binary_cross_entropy_with_logits(logits, rows[:, 2])
-        loss.backward()
-        return loss
-
-    optimizer.step(compute_loss)
-    proposer_weight, verifier_weight, offset = (weights / TEMPERATURE).tolist()
-    offset += compute_logit(DEFAULT_SENSITIVITY) - compute_logit(DEFAULT_PROBABILITY) / TEMPERATURE
-    return Calibration(proposer_weight, verifier_weight, offset)
+def fit_logistic_regression(features: Tensor, labels: Tensor) -> Tensor:
+    """Return the column of weights that best predicts `labels`, by Newton's method."""
+    weights = torch.zeros(features.shape[1], 1)
+    for _ in range(20):
+        probabilities = (features @ weights).sigmoid()
+        hessian = features.T @ (features * probabilities * (1 - probabilities))
+        weights += torch.linalg.solve(hessian, features.T @ (labels - probabilities))
+    return weights
 
 
 def compute_logit(probability: float) -> float:
@@ -68,7 +59,12 @@ def compute_logit(probability: float) -> float:
 
 
 def calibrate_detector(workspace: Workspace, detector: Detector) -> None:
-    """Set `detector.calibration` from the held-out split."""
-    rows = [score_scene(detector, scene) for scene in compose_holdout_scenes(workspace)]
-    detector.calibration = fit_calibration(torch.cat(rows))
-    logger.info("%s", detector.calibration)
+    """Set `detector.feature_weights` from the held-out split."""
+    scenes = compose_holdout_scenes(workspace)
+    rows = torch.cat([describe_scene(detector, scene) for scene in scenes])
+    weights = fit_logistic_regression(rows[:, :-1], rows[:, -1:])
+    weights[-1] -= compute_logit(DEFAULT_PROBABILITY)
+    weights /= TEMPERATURE
+    weights[-1] += compute_logit(DEFAULT_SENSITIVITY)
+    detector.feature_weights = weights
+    logger.info("feature weights %s", weights.flatten().tolist())

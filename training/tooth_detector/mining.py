@@ -5,15 +5,9 @@ from dataclasses import dataclass
 import torch
 from torch import Tensor
 
-from .networks.candidates import (
-    build_pyramid,
-    compute_crop_sides,
-    compute_ious,
-    crop_candidates,
-    crop_thumbnails,
-    propose_candidates,
-)
+from .networks.candidates import build_pyramid, compute_ious, propose_candidates
 from .networks.classifiers import CROP_PX, Classifiers
+from .networks.crops import compute_crop_sides, crop_candidates, crop_thumbnails
 from .networks.proposer import Proposer
 from .synthesis.scenes import Scene, compose_empty_scene, compose_scene
 from .workspace import Workspace

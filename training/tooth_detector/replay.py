@@ -13,6 +13,17 @@ MAX_TOOTH_PRIORITY = 0.25
 MAX_NEGATIVE_PRIORITY = 0.5
 
 
+def jitter_colors(crops: Tensor) -> Tensor:
+    """Change the saturation, hue, exposure and black level of each uint8 NHWC crop."""
+    count = len(crops)
+    saturation = torch.empty(count, 1, 1).uniform_(0.7, 1.5)
+    matrix = saturation * torch.eye(3) + (1 - saturation) / 3 + 0.035 * torch.randn(count, 3, 3)
+    matrix *= torch.empty(count, 1, 1).uniform_(0.8, 1.3)
+    offset = torch.empty(count, 1, 1).uniform_(-12, 12)
+    pixels = torch.baddbmm(offset, crops.flatten(1, 2).float(), matrix)
+    return pixels.clamp_(0, 255).view(crops.shape)
+
+
 class ReplayBuffer:
     """Holds the latest `CAPACITY` examples."""
 
@@ -51,8 +62,4 @@ class ReplayBuffer:
             is_mirrored = group_index % 2 == 1
             crops.append(crop.flip(1) if is_mirrored else crop)
             targets.append(target[:, [0, 3, 2, 1, 4]] if is_mirrored else target)
-        count = len(indices)
-        gains = torch.empty(count, 1, 1, 1).uniform_(0.8, 1.2)
-        gains = gains * torch.empty(count, 1, 1, 3).uniform_(0.93, 1.07)
-        pixels = torch.cat(crops).flatten(2).float() * gains[:, 0].repeat(1, 1, CROP_PX)
-        return pixels.view(count, CROP_PX, CROP_PX, 3).permute(0, 3, 1, 2), torch.cat(targets)
+        return jitter_colors(torch.cat(crops)).permute(0, 3, 1, 2), torch.cat(targets)

@@ -15,7 +15,7 @@ from .optimization import Optimizer
 from .synthesis.scenes import Scene, compose_empty_scene, compose_scene
 from .workspace import Workspace
 
-SHARD_COUNT = 32
+EPOCH_COUNT = 11
 SCENES_PER_SHARD = 250
 BATCH_SIZE = 6
 LEARNING_RATE = 0.012
@@ -107,7 +107,8 @@ def compute_batch_loss(proposer: Proposer, scenes: list[Scene]) -> Tensor:
 
 def train_proposer(workspace: Workspace, executor: Executor, step_count: int) -> None:
     """Train for `step_count` batches and write the checkpoint `proposer`."""
-    shards = executor.map(partial(compose_shard, workspace), range(SHARD_COUNT))
+    shard_count = max(1, step_count * BATCH_SIZE // (EPOCH_COUNT * SCENES_PER_SHARD))
+    shards = executor.map(partial(compose_shard, workspace), range(shard_count))
     scenes = [scene for shard in shards for scene in shard]
     rng = workspace.create_rng("proposer-batches")
     proposer = Proposer().to(memory_format=torch.channels_last)

@@ -6,8 +6,11 @@ import type { InputFrame } from './inputFrame';
 const ROW_LENGTH = 5;
 const DUPLICATE_IOU = 0.4;
 
-/** A box with this much of its area inside another shows a part of the same tooth. */
-const DUPLICATE_COVERAGE = 0.75;
+/** A box with this much of its area inside another is nested in it. */
+const NESTED_COVERAGE = 0.75;
+
+/** A nested box shows a part of the same tooth, unless it is so small that it fits in a corner. */
+const NESTED_DUPLICATE_IOU = 0.08;
 
 function normalizeCoordinate(coordinatePx: number, lengthPx: number): number {
   return Math.min(1, Math.max(0, coordinatePx / lengthPx));
@@ -25,7 +28,10 @@ function decodeRow(row: Float32Array, frame: InputFrame): Detection {
 
 function isDuplicate(a: Box, b: Box): boolean {
   const coverage = computeIntersectionArea(a, b) / Math.min(getArea(a), getArea(b));
-  return coverage > DUPLICATE_COVERAGE || (coverage > 0 && computeIou(a, b) > DUPLICATE_IOU);
+  if (coverage === 0) {
+    return false;
+  }
+  return computeIou(a, b) > (coverage > NESTED_COVERAGE ? NESTED_DUPLICATE_IOU : DUPLICATE_IOU);
 }
 
 /** Returns one detection per tooth of at least `minConfidence`, the most confident first. */

@@ -51,13 +51,22 @@ describe('detectTeeth', () => {
     expect(detections.map(({ confidence }) => confidence)).toEqual([0.875]);
   });
 
-  it('drops a box on the tip of a larger tooth', async () => {
+  it('drops a box on the crown of a larger tooth', async () => {
     const detections = await detectFromRows([
       [0, 0, 300, 300, 0.875],
-      [100, 0, 160, 60, 0.75],
+      [80, 0, 220, 160, 0.75],
     ]);
 
     expect(detections.map(({ confidence }) => confidence)).toEqual([0.875]);
+  });
+
+  it("keeps a small tooth in the corner of a large tooth's box", async () => {
+    const rows = [
+      [0, 0, 300, 300, 0.9],
+      [0, 0, 60, 60, 0.9],
+    ];
+
+    expect(await detectFromRows(rows)).toHaveLength(2);
   });
 
   it('keeps two teeth that touch', async () => {

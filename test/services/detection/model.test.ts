@@ -1,11 +1,14 @@
 import { statSync } from 'node:fs';
 
+import sharp from 'sharp';
+
 import { loadNodeDetectorSession, MODEL_PATH, readInputFrame } from '../../../scripts/detection';
 import type { ScanMode } from '../../../src/models/Detection';
 import {
   DEFAULT_SENSITIVITY,
   type DetectorSession,
   detectTeeth,
+  getInputSize,
 } from '../../../src/services/detection';
 import { computeIou } from '../../../src/services/detection/boxes';
 import labels from '../../fixtures/scenes/labels.json';
@@ -45,6 +48,28 @@ describe('the shipped model', () => {
       expect(Math.abs(estDistanceM / distanceM - 1)).toBeLessThan(0.1);
     });
   });
+
+  it.each(['basic', 'premium'] as const)(
+    'finds a tooth as wide as most of the frame in %s',
+    async mode => {
+      const size = getInputSize(mode, { width: 720, height: 1280 });
+      const closeUp = sharp('test/fixtures/scenes/tooth-20cm.jpg').extract({
+        left: 370,
+        top: 224,
+        width: 180,
+        height: 320,
+      });
+      const pixels = new Uint8Array(await closeUp.resize(size).raw().toBuffer());
+
+      const detections = await detectTeeth(
+        session,
+        { ...size, pixels, focalLengthPx: 960 },
+        { mode, sensitivity: DEFAULT_SENSITIVITY },
+      );
+
+      expect(detections.map(({ box }) => box.w)).toEqual([expect.closeTo(0.79, 1)]);
+    },
+  );
 
   it('ignores a tooth at 60 cm in Basic', async () => {
     expect(await detectInFixture('tooth-60cm.jpg', 'basic')).toEqual([]);

@@ -1,1 +1,1 @@
-"""The two networks and the graph that joins them."""
+"""The three networks and the graph that joins them."""

@@ -3,8 +3,8 @@
 import cv2
 import numpy as np
 
-from ..arrays import Floats, Rng, generate_fractal_noise, sample_log_uniform
-from .shading import CANVAS_PX, CANVAS_SHAPE, GRID_X, GRID_Y, round_corners
+from ..arrays import Floats, Rng, sample_log_uniform
+from .shading import CANVAS_PX, CANVAS_SHAPE, GRID_X, GRID_Y, erode_outline, round_corners
 
 
 def fill_polygon(angles: Floats, radii: Floats, aspect_ratio: float) -> Floats:
@@ -33,9 +33,7 @@ def draw_shard_outline(rng: Rng) -> Floats:
     mask = fill_polygon(angles, radii / radii.max(), rng.uniform(0.4, 1))
     if rng.random() < 0.5:
         return round_corners(mask, rng.uniform(0.7, 2))
-    chips = generate_fractal_noise(rng, CANVAS_SHAPE, 22) * rng.uniform(0, 0.16)
-    smooth_mask = cv2.GaussianBlur(mask, (0, 0), sample_log_uniform(rng, 2, 7))
-    return round_corners((smooth_mask + chips * (smooth_mask > 0.1) > 0.5).astype(np.float32), 1)
+    return erode_outline(rng, mask, sample_log_uniform(rng, 2, 7))
 
 
 def draw_valve_outline(rng: Rng, width: float) -> Floats:

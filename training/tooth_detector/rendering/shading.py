@@ -5,7 +5,15 @@ from dataclasses import dataclass
 import cv2
 import numpy as np
 
-from ..arrays import Floats, Pixels, Rng, blur_image, generate_noise, quantize_pixels
+from ..arrays import (
+    Floats,
+    Pixels,
+    Rng,
+    blur_image,
+    generate_fractal_noise,
+    generate_noise,
+    quantize_pixels,
+)
 
 CANVAS_PX = 160
 CANVAS_SHAPE = (CANVAS_PX, CANVAS_PX)
@@ -21,6 +29,7 @@ MINERAL_COLORS = (
     (165, 135, 95),
     (140, 138, 118),
     (72, 74, 62),
+    (118, 116, 82),
     (200, 185, 155),
     (175, 172, 168),
     (222, 215, 200),
@@ -48,6 +57,14 @@ def round_corners(mask: Floats, sigma: float) -> Floats:
     """Erode the corners of `mask` as surf does, leaving an antialiased edge."""
     edge = (blur_image(mask, sigma) - 0.5) * 2.5 * max(sigma, 0.8) + 0.5
     return np.asarray(np.clip(edge, 0, 1))
+
+
+def erode_outline(rng: Rng, mask: Floats, sigma: float) -> Floats:
+    """Round the corners of `mask` by `sigma`, and chip its edge irregularly."""
+    smooth_mask = blur_image(mask, sigma)
+    chips = generate_fractal_noise(rng, mask.shape, 20) * rng.uniform(0, 0.16)
+    is_inside = smooth_mask + chips * (smooth_mask > 0.1) * (smooth_mask < 0.9) > 0.5
+    return round_corners(is_inside.astype(np.float32), 0.9)
 
 
 def inflate_mask(mask: Floats, flatness: float = 0.0) -> Floats:

@@ -20,6 +20,7 @@ from .shading import (
     CANVAS_SHAPE,
     GRID_X,
     Surface,
+    erode_outline,
     inflate_mask,
     render_surface,
     round_corners,
@@ -41,8 +42,10 @@ def break_tooth(rng: Rng, shape: ToothShape) -> Floats:
         is_lost = shape.along + 0.03 * fracture < rng.uniform(-0.16, -0.03)
         is_lost |= np.abs(GRID_X) + 0.04 * fracture > rng.uniform(0.35, 0.7)
         return np.where(is_lost, 0, mask)
-    if damage < 0.36:
-        return mask * (shape.along + 0.03 * fracture < rng.uniform(0.75, 0.92))
+    if damage < 0.33:
+        return mask * (shape.along + 0.02 * fracture > rng.uniform(0.03, 0.15))
+    if damage < 0.45:
+        return mask * (shape.along + 0.03 * fracture < rng.uniform(0.72, 0.92))
     return mask
 
 
@@ -91,9 +94,9 @@ def build_tooth_surface(
 
 def render_tooth(rng: Rng) -> Pixels:
     """Render a tooth of any taxon, colour and condition."""
-    names = [*TAXA, "megalodon", "bull"]
+    names = [*TAXA, "megalodon", "bull", "lemon"]
     shape = sample_tooth_shape(rng, TAXA[names[rng.integers(len(names))]])
-    mask = round_corners(break_tooth(rng, shape), sample_log_uniform(rng, 0.8, 6))
+    mask = erode_outline(rng, break_tooth(rng, shape), sample_log_uniform(rng, 0.9, 7))
     crown_color = sample_fossil_color(rng)
     is_one_color = rng.random() < 0.55
     root_color = crown_color * rng.uniform(0.65, 1.4) if is_one_color else sample_fossil_color(rng)

@@ -32,6 +32,7 @@ TAXA = {
     "hemipristis": Taxon(
         (1.2, 2), (0.7, 0.95), (1, 1.5), (0.2, 0.6), (0.4, 0.7), (0.2, 0.5), (0, 0), (0.03, 0.09)
     ),
+    "posterior": Taxon((0.8, 1.3), (0.7, 0.95), (1, 1.5), (0, 0.4), (0.55, 0.8), (0.25, 0.65)),
     "lemon": Taxon((1, 1.7), (0.25, 0.42), (1.3, 2.2), (0, 0.3), (0.3, 0.5), (0.03, 0.35)),
     "bull": Taxon(
         (1, 1.6), (0.45, 0.8), (1, 1.5), (0, 0.4), (0.4, 0.7), (0.1, 0.4), (0, 0), (0, 0.025)
@@ -85,7 +86,8 @@ def sample_tooth_shape(rng: Rng, taxon: Taxon) -> ToothShape:
     cusplet_width = 0.17 * (1 - elevation / (rng.uniform(*taxon.cusplet_height) + 1e-3))
     crown |= (np.abs(np.abs(x) - 0.78) < cusplet_width) & (along > 0)
 
-    local_thickness = thickness * (1 - rng.uniform(-0.15, 0.35) * np.minimum(np.abs(x), 1))
+    local_thickness = thickness * (1 - rng.uniform(-0.25, 0.3) * np.minimum(np.abs(x), 1))
+    local_thickness *= 1 - rng.uniform(0, 0.6) * np.exp(-((x / rng.uniform(0.3, 0.6)) ** 2))
     exponent = rng.uniform(2.4, 5)
     root_x = np.abs(x / rng.uniform(1, 1.22)) ** exponent
     root_y = np.abs((elevation + local_thickness * 0.4) / (local_thickness * 0.58)) ** exponent

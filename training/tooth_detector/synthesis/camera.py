@@ -48,8 +48,8 @@ def blur_scene(rng: Rng, scene: Floats, object_size_px: float) -> Floats:
         end = np.rint(radius * np.array([np.cos(angle), np.sin(angle)])).astype(int)
         cv2.line(kernel, radius - end, radius + end, (1.0,))
         return np.asarray(cv2.filter2D(scene, -1, kernel / kernel.sum()))
-    if effect < 0.75:
-        return scene + rng.uniform(0.3, 1.2) * (scene - blur_image(scene, rng.uniform(0.8, 2)))
+    if effect < 0.8:
+        return scene + rng.uniform(0.3, 1.5) * (scene - blur_image(scene, rng.uniform(0.8, 3)))
     return scene
 
 
@@ -57,6 +57,10 @@ def capture_scene(rng: Rng, scene: Floats, object_size_px: float) -> Pixels:
     """Return `scene` as a camera records it: lit, blurred, noisy and compressed."""
     scene = blur_scene(rng, light_scene(rng, scene), object_size_px)
     noise = rng.standard_normal(scene.shape[:2], dtype=np.float32) * sample_log_uniform(rng, 0.5, 6)
+    if rng.random() < 0.35:
+        cell_count = int(scene.shape[0] / rng.uniform(2, 7))
+        blotches = rng.standard_normal((cell_count, cell_count, 3), dtype=np.float32)
+        scene = scene + cv2.resize(blotches * rng.uniform(1, 7), scene.shape[1::-1])
     pixels = quantize_pixels(scene + cv2.cvtColor(noise, cv2.COLOR_GRAY2RGB))
     gain = rng.normal(1, 0.06, 3) * sample_log_uniform(rng, 0.8, 1.15)
     curve = np.linspace(0, 1, 256)[:, None] ** sample_log_uniform(rng, 0.75, 1.3)

@@ -30,9 +30,9 @@ class Placement:
 
 def sample_light(rng: Rng) -> Light:
     """Draw lighting between overcast and a low sun."""
-    azimuth, length = rng.uniform(0, 2 * np.pi), sample_log_uniform(rng, 0.012, 0.13)
+    azimuth, length = rng.uniform(0, 2 * np.pi), sample_log_uniform(rng, 0.015, 0.15)
     offset = (float(length * np.cos(azimuth)), float(length * np.sin(azimuth)))
-    return Light(offset, sample_log_uniform(rng, 0.012, 0.06), rng.uniform(0.05, 0.8))
+    return Light(offset, sample_log_uniform(rng, 0.01, 0.06), rng.uniform(0.05, 0.88))
 
 
 def warp_sprite(rng: Rng, mipmap: Mipmap, size_px: float, tilt: float = 0.3) -> Floats:
@@ -77,6 +77,25 @@ def bury_sprite(rng: Rng, sprite: Floats) -> None:
     if depths.size:
         limit = depths[int(depths.size * rng.uniform(0.7, 0.97))]
         sprite[..., 3] *= np.clip((limit - depth) * rng.uniform(6, 25) + 0.5, 0, 1)
+
+
+def harmonize_sprite(rng: Rng, sprite: Floats, light: Light, ground_color: Floats) -> None:
+    """Light `sprite` as its scene is lit, so that being pasted is no sign of being a tooth.
+
+    The side that faces its shadow darkens, the rim reflects the ground, and the edge softens.
+    """
+    side = sprite.shape[0]
+    alpha = sprite[..., 3] / 255
+    dome = blur_image(alpha, side * rng.uniform(0.015, 0.05))
+    slope_y, slope_x = np.gradient(dome)
+    direction = np.array(light.shadow_offset) / np.hypot(*light.shadow_offset)
+    facing = slope_x * float(direction[0]) + slope_y * float(direction[1])
+    strength = light.shadow_opacity * rng.uniform(0.3, 1.8) / (float(facing.max()) + 1e-6)
+    bounce = (1 - dome) * rng.uniform(0, 0.7) + rng.uniform(0, 0.08)
+    color = cv2.cvtColor(sprite, cv2.COLOR_RGBA2RGB)
+    color += (ground_color * 0.6 - color) * cv2.cvtColor(bounce, cv2.COLOR_GRAY2RGB)
+    sprite[..., :3] = color * cv2.cvtColor(np.exp(facing * strength), cv2.COLOR_GRAY2RGB)
+    sprite[..., 3] *= np.clip(blur_image(alpha, side * rng.uniform(0, 0.012)) * 2 - 0.8, 0, 1)
 
 
 def paste_sprite(

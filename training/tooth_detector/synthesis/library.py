@@ -102,7 +102,7 @@ def build_library(rng: Rng, image_directory: Path, split: Split) -> Library:
     rendered_distractors = [render_lookalike(rng) for _ in range(rendered_count)]
     rendered_distractors += [reshade_distractor(rng, canvas) for canvas in distractor_canvases]
     return Library(
-        photo_teeth=build_mipmaps(rng, photo_teeth, stones, 0.15),
+        photo_teeth=build_mipmaps(rng, photo_teeth, stones, 0.2),
         rendered_teeth=build_mipmaps(rng, rendered_teeth, stones, 0.5),
         photo_distractors=build_mipmaps(rng, photo_distractors, stones, 0.05),
         rendered_distractors=build_mipmaps(rng, rendered_distractors, stones, 0.25),

@@ -10,6 +10,7 @@ from .camera import capture_scene
 from .compositing import (
     Placement,
     bury_sprite,
+    harmonize_sprite,
     paste_sprite,
     recolor_sprite,
     sample_light,
@@ -20,6 +21,10 @@ from .library import Library, Mipmap
 SCENE_PX = 512
 MIN_TOOTH_PX = 24
 PHOTO_SPRITE_PROBABILITY = 0.62
+# People lay their finds on a palm or a table, where an object is more often a tooth.
+DISPLAY_PROBABILITY = 0.22
+DISPLAY_DISTRACTOR_RATE = 0.2
+HARMONIZATION_PROBABILITY = 0.6
 MIN_CONTRAST = 16
 MAX_CLIPPED_FRACTION = 0.25
 
@@ -33,21 +38,26 @@ class Scene:
     boxes: Floats
 
 
-def sample_background(rng: Rng, library: Library, size_px: int) -> Floats:
-    """Return a rotated, scaled and tinted square of a background."""
-    kind = rng.random()
-    if kind < 0.17:
+def choose_background(rng: Rng, library: Library, is_display: bool) -> tuple[Pixels, float]:
+    """Return a background and its zoom: a hand or a table if `is_display`, else the ground."""
+    if is_display and library.palm_backgrounds and rng.random() < 0.5:
+        images, zoom = library.palm_backgrounds, sample_log_uniform(rng, 1.2, 3.5)
+    elif is_display or rng.random() < 0.06:
         images, zoom = library.rendered_backgrounds, sample_log_uniform(rng, 0.8, 2.5)
-    elif kind < 0.25 and library.palm_backgrounds:
-        images, zoom = library.palm_backgrounds, sample_log_uniform(rng, 0.6, 3)
     else:
         images, zoom = library.photo_backgrounds, sample_log_uniform(rng, 0.4, 2.2)
     image = images[rng.integers(len(images))]
-    if zoom < 0.65:
-        image, zoom = scale_pixels(image, 0.5), zoom * 2
-    center = np.array(image.shape[1::-1]) * rng.uniform(0.3, 0.7, 2)
-    matrix = cv2.getRotationMatrix2D(center.tolist(), rng.uniform(0, 360), zoom)
-    matrix[:, 2] += size_px / 2 - center
+    return (scale_pixels(image, 0.5), zoom * 2) if zoom < 0.65 else (image, zoom)
+
+
+def sample_background(rng: Rng, library: Library, size_px: int, is_display: bool) -> Floats:
+    """Return a rotated, stretched and tinted square of a background."""
+    image, zoom = choose_background(rng, library, is_display)
+    spread = 0.08 if is_display else 0.2
+    center = np.array(image.shape[1::-1]) * rng.uniform(0.5 - spread, 0.5 + spread, 2)
+    rotation = cv2.getRotationMatrix2D((0, 0), rng.uniform(0, 360), zoom)[:, :2]
+    linear = rotation @ (np.eye(2) + rng.uniform(-0.22, 0.22, (2, 2)))
+    matrix = np.column_stack([linear, size_px / 2 - linear @ center])
     warped = cv2.warpAffine(image, matrix, (size_px, size_px), borderMode=cv2.BORDER_REFLECT)
     saturation = rng.uniform(0.4, 1.4)
     color_matrix = saturation * np.eye(3) + (1 - saturation) / 3
@@ -77,15 +87,17 @@ def compose_scene(
     rng: Rng, library: Library, size_px: int = SCENE_PX, tooth_probability: float = 0.42
 ) -> Scene:
     """Scatter teeth and distractors of similar sizes, some of them touching, on a background."""
-    scene = sample_background(rng, library, size_px)
+    is_display = rng.random() < DISPLAY_PROBABILITY
+    scene = sample_background(rng, library, size_px, is_display)
+    distractor_weight = (1 - tooth_probability) * (DISPLAY_DISTRACTOR_RATE if is_display else 1)
     light = sample_light(rng)
-    typical_px = 29 * 4.2 ** (rng.random() ** 1.5)
-    object_count = int(min(70.0, rng.uniform(0.3, 0.6) * (size_px / typical_px) ** 2))
+    typical_px = sample_log_uniform(rng, 29, 105)
+    object_count = int(min(70.0, rng.uniform(0.45, 0.8) * (size_px / typical_px) ** 2))
     teeth: list[tuple[float, float, float]] = []
     rows = []
     x, y, previous_px = size_px / 2, size_px / 2, typical_px
     for _ in range(object_count):
-        is_tooth = rng.random() < tooth_probability
+        is_tooth = rng.uniform(-distractor_weight, tooth_probability) > 0
         object_px = max(MIN_TOOTH_PX, typical_px * sample_log_uniform(rng, 0.72, 1.4))
         if rng.random() < 0.2:
             angle, gap = rng.uniform(0, 7), (object_px + previous_px) * rng.uniform(0.37, 0.56)
@@ -98,6 +110,8 @@ def compose_scene(
         previous_px = object_px
         mipmap, recolor_probability = choose_sprite(rng, library, is_tooth)
         sprite = recolor_sprite(rng, warp_sprite(rng, mipmap, object_px), recolor_probability)
+        if rng.random() < HARMONIZATION_PROBABILITY:
+            harmonize_sprite(rng, sprite, light, scene[int(y) % size_px, int(x) % size_px])
         if rng.random() < 0.2:
             bury_sprite(rng, sprite)
         object_light = replace(light, shadow_opacity=light.shadow_opacity * rng.uniform(0.7, 1.1))
@@ -112,5 +126,5 @@ def compose_scene(
 
 def compose_empty_scene(rng: Rng, library: Library, size_px: int = SCENE_PX) -> Scene:
     """Return a background with nothing pasted on it."""
-    pixels = capture_scene(rng, sample_background(rng, library, size_px), MIN_TOOTH_PX)
-    return Scene(pixels, np.zeros((0, 5), np.float32))
+    scene = sample_background(rng, library, size_px, is_display=rng.random() < 0.08)
+    return Scene(capture_scene(rng, scene, MIN_TOOTH_PX), np.zeros((0, 5), np.float32))

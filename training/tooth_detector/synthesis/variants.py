@@ -13,8 +13,8 @@ from ..rendering.shading import (
     GRID_Y,
     Surface,
     crop_sprite,
+    erode_outline,
     inflate_mask,
-    round_corners,
     sample_fossil_color,
     shade_surface,
 )
@@ -41,7 +41,7 @@ def deform_canvas(rng: Rng, canvas: Floats) -> Floats:
     """Bend and taper `canvas` smoothly."""
     strength = rng.uniform(0, 0.06)
     x = GRID_X * (1 + rng.normal(0, 0.12) * GRID_Y) + rng.normal(0, 0.08) * GRID_Y**2
-    y = GRID_Y + rng.normal(0, 0.1) * GRID_X**2
+    y = GRID_Y * rng.uniform(1, 1.2) + rng.normal(0, 0.1) * GRID_X**2
     maps = [
         (axis + strength * generate_noise(rng, CANVAS_SHAPE, 55) + 1) * (CANVAS_PX / 2)
         for axis in (x, y)
@@ -55,7 +55,7 @@ def vary_cutout(rng: Rng, canvas: Floats) -> Pixels:
     color, mask = canvas[..., :3], canvas[..., 3] / 255
     if rng.random() < 0.4:
         is_chipped = np.abs(GRID_X + rng.normal(0, 0.2)) + GRID_Y * 0.4 > rng.uniform(0.6, 1.3)
-        worn_mask = np.minimum(mask, round_corners(mask * ~is_chipped, rng.uniform(1.5, 7)))
+        worn_mask = np.minimum(mask, erode_outline(rng, mask * ~is_chipped, rng.uniform(1.5, 7)))
         mask = worn_mask if worn_mask.sum() > 0.7 * mask.sum() else mask
     if rng.random() < 0.3:
         stains = generate_noise(rng, CANVAS_SHAPE, rng.uniform(15, 70))[..., None]
