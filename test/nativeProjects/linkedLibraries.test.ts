@@ -78,3 +78,24 @@ describe('linked libraries', () => {
     expect(rootBuildScript).toContain(`firebase-crashlytics-gradle:${firebaseCrashlyticsGradle}"`);
   });
 });
+
+// With frameworks, Swift builds every module that a pod's public headers include, and other pods
+// lack the header search paths that cxxreact needs.
+describe('the cxxreact module', () => {
+  it("is included by none of Nitro's headers", () => {
+    const headerPaths = listFiles('node_modules/react-native-nitro-modules/cpp', '.hpp');
+
+    expect(headerPaths).not.toHaveLength(0);
+    expect(headerPaths.filter(path => readText(path).includes('<cxxreact/'))).toEqual([]);
+  });
+
+  it('is not reached through the one public header of the camera worklets', () => {
+    const directory = 'node_modules/react-native-vision-camera-worklets';
+    const headerPath = 'nitrogen/generated/ios/VisionCameraWorklets-Swift-Cxx-Bridge.hpp';
+
+    expect(readText(`${directory}/VisionCameraWorklets.podspec`)).toContain(
+      `s.public_header_files = ["${headerPath}"]`,
+    );
+    expect(readText(`${directory}/${headerPath}`)).not.toContain('#include');
+  });
+});
