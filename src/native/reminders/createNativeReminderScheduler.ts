@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import notifee, {
   AlarmType,
   AndroidImportance,
+  AndroidStyle,
   type Event,
   EventType,
   type Notification,
@@ -36,6 +37,8 @@ function toNotification({ id, favouriteId, title, body }: Reminder): Notificatio
       channelId: CHANNEL.id,
       smallIcon: 'ic_notification',
       color: colors.primary,
+      // The default style cuts the body to one line, which can drop the low's height.
+      style: { type: AndroidStyle.BIGTEXT, text: body },
       pressAction: { id: 'default' },
     },
     ios: { sound: 'default' },

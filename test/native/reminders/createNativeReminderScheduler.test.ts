@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import notifee, {
   AlarmType,
+  AndroidStyle,
   type Event,
   EventType,
   type TimestampTrigger,
@@ -61,6 +62,12 @@ test('a reminder is posted to the channel that was created for it', async () => 
 
   const [channel] = jest.mocked(notifee.createChannel).mock.lastCall!;
   expect(notification.android?.channelId).toBe(channel.id);
+});
+
+test('on Android the whole body can be read', async () => {
+  const { notification } = await scheduleReminder();
+
+  expect(notification.android?.style).toEqual({ type: AndroidStyle.BIGTEXT, text: REMINDER.body });
 });
 
 test('a time that has just passed is moved into the future, as the library requires', async () => {
