@@ -38,6 +38,7 @@ export const scenarios: Scenario[] = [
       await phone.pressButton('Save favourite');
       await phone.getText('Give this beach a name.').scrollIntoViewIfNeeded();
       await captureState('invalid');
+      await phone.getText('A favourite needs').waitFor({ state: 'hidden' });
       await phone.pressButton('Close');
       await captureState('discard');
       await phone.pressButton('Keep editing');

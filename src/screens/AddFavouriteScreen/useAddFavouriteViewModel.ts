@@ -1,10 +1,9 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useFormik } from 'formik';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { showToast } from '../../components/common';
-import { useDialogs } from '../../components/modals';
 import { useFailureToast } from '../../hooks/useFailureToast';
+import { useFormExit } from '../../hooks/useFormExit';
 import { MAX_LABEL_LENGTH } from '../../models/FavouriteLocation';
 import type { RootScreenProps } from '../../navigation/routes';
 import { selectFavourites } from '../../store/favourites/favouritesSlice';
@@ -38,7 +37,6 @@ export function useAddFavouriteViewModel({
   route,
 }: RootScreenProps<'AddFavourite'>): AddFavouriteViewModel {
   const showSaveFailure = useFailureToast("Couldn't look up the tides for this place.");
-  const { confirmAction } = useDialogs();
   const dispatch = useAppDispatch();
   const favourite = useAppSelector(selectFavourites).find(
     item => item.id === route.params?.favouriteId,
@@ -75,27 +73,15 @@ export function useAddFavouriteViewModel({
     onSubmit: submitForm,
   });
 
-  const hasUnsavedInput = form.dirty || (!isEditing && search.query.trim() !== '');
-  usePreventRemove(hasUnsavedInput && !isSaved, async ({ data }) => {
-    const isConfirmed = await confirmAction({
-      icon: 'delete-outline',
+  useFormExit({
+    question: {
       title: isEditing ? 'Discard your changes?' : 'Discard this favourite?',
       message: "What you've entered won't be saved.",
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      navigation.dispatch(data.action);
-    }
+    },
+    hasChanges: form.dirty || (!isEditing && search.query.trim() !== ''),
+    isWriting: form.isSubmitting,
+    isSaved,
   });
-
-  // The screen closes in an effect, after the render that lifts the guard above.
-  useEffect(() => {
-    if (isSaved) {
-      navigation.goBack();
-    }
-  }, [isSaved, navigation]);
 
   function saveForm(): void {
     // On a small phone, the field with the error can be out of view.
