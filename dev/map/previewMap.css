@@ -27,12 +27,6 @@
   line-height: 48px;
 }
 
-.preview-map.leaflet-container .leaflet-control-zoom a {
-  width: 48px;
-  height: 48px;
-  line-height: 48px;
-}
-
 .preview-map-pin svg {
   display: block;
   filter: drop-shadow(0 2px 2px rgb(7 30 56 / 35%));
