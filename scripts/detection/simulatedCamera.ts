@@ -28,11 +28,11 @@ export interface Pan {
   pixelsPerMs: Vector;
 }
 
-/** Loads the image at `path`. Its margin mirrors it, or is plain so that no tooth is repeated. */
+/** Loads the image at `path`. Its margin tiles it, or is plain so that no tooth is repeated. */
 export async function loadGround(
   path: string,
   marginPx: number,
-  extendWith: 'mirror' | 'background',
+  extendWith: 'repeat' | 'background',
 ): Promise<Ground> {
   const margins = { top: marginPx, bottom: marginPx, left: marginPx, right: marginPx };
   const { data, info } = await sharp(path, { autoOrient: true })
