@@ -2,6 +2,7 @@ import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import sharp from 'sharp';
+import { runStorageAction } from '../../scripts/preview/runStorageAction';
 import { hasGpsTags, writeGpsPhoto } from '../helpers/gpsPhoto';
 import { openPhone } from './openPhone';
 
@@ -47,4 +48,23 @@ test('a library photo with GPS tags is shared upright and without them', async (
   rmSync(directory, { recursive: true });
   expect(await hasGpsTags(sharedBytes)).toBe(false);
   expect(await sharp(sharedBytes).metadata()).toMatchObject({ width: 300, height: 400 });
+});
+
+test('a list of 5,000 finds keeps its rows and position under Find Detail', async () => {
+  const phone = await openPhone();
+  await runStorageAction(phone, 'addManyFinds');
+  await phone.openTab('Collection');
+  const rows = phone.page.getByTestId('find-row');
+  const label = await rows.nth(7).getAttribute('aria-label');
+  const row = phone.page.getByRole('button', { name: label!, exact: true });
+  await row.hover();
+  const expectedBox = await row.boundingBox();
+
+  await row.click();
+  await rows.first().waitFor({ state: 'hidden' });
+  await phone.pressButton('Back');
+  await phone.page.getByRole('button', { name: 'Share' }).waitFor({ state: 'detached' });
+
+  expect(await rows.count()).toBeLessThan(50);
+  expect((await row.boundingBox())?.y).toBe(expectedBox?.y);
 });
