@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { zipSync } from 'fflate';
+import { MAX_MEDIA_COUNT } from '../../src/models/Find';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { offerZip } from '../helpers/BackupPhone';
 import {
@@ -103,8 +104,9 @@ test('missing media are reported after the restore', async () => {
 });
 
 test("the preview says how many of the phone's photos a restore removes", async () => {
-  const [{ id }] = readZipJson(fixture, 'finds-1.json');
-  storeFinds(services, [buildFind({ id, updatedAt: '2026-01-01T00:00:00.000Z' })]);
+  const [{ id, media }] = readZipJson(fixture, 'finds-1.json');
+  const mediaTypes = Array(MAX_MEDIA_COUNT + 1 - media.length).fill('photo');
+  storeFinds(services, [buildFind({ id, updatedAt: '2026-01-01T00:00:00.000Z' }, mediaTypes)]);
 
   await chooseZip(fixture);
 

@@ -1,14 +1,11 @@
 import { zipSync } from 'fflate';
-import type { Find } from '../../../src/models/Find';
 import {
   addZipFiles,
   buildFavourite,
   changeManifest,
   encodeText,
   readFixture,
-  readZipJson,
   removeZipFiles,
-  replaceZipJson,
 } from '../../../test/helpers/backupZips';
 import { chooseZip } from '../../preview/chooseZip';
 import type { PreviewPhone } from '../../preview/PreviewPhone';
@@ -20,16 +17,6 @@ const incompleteZip = changeManifest(removeZipFiles(fixture, /\.jpg$/), {
   damagedRecordCount: 1,
   favourites: ['a', 'b', 'c'].map(buildFavourite),
 });
-
-const zipWithRemovedMedia = replaceZipJson(
-  fixture,
-  'finds-1.json',
-  readZipJson(fixture, 'finds-1.json').map((find: Find) => ({
-    ...find,
-    updatedAt: '2027-01-05T12:00:00.000Z',
-    media: find.media.slice(0, 1),
-  })),
-);
 
 const REFUSED_ZIPS: [stateName: string, title: string, zip: Uint8Array][] = [
   ['damaged', 'This file is damaged', fixture.slice(0, 1000)],
@@ -133,9 +120,6 @@ export const scenarios: Scenario[] = [
       await chooseZip(phone, incompleteZip);
       await phone.waitForText('no finds or favourites to add');
       await captureState('nothing-new');
-      await chooseZip(phone, zipWithRemovedMedia);
-      await phone.waitForText('Restoring removes');
-      await captureState('preview-removed-media');
       await chooseZip(phone, changeManifest(fixture, { favourites: [] }));
       await phone.waitForText('Repaired finds');
       await captureState('preview-repair');

@@ -26,13 +26,13 @@ export interface RestorePlan {
   readOnlyFavouriteCount: number;
   /** Photos and videos of the backup's finds that neither the backup nor the phone has. */
   missingMediaCount: number;
-  /** Photos and videos on the phone that the restored versions of their finds do not list. */
+  /** The phone's photos and videos beyond a merged find's limit, or only in a damaged record. */
   removedMediaCount: number;
 }
 
 /**
- * Returns the newer version. If that is `backupFind` and one of its photos or videos is missing,
- * it also keeps the media of `phoneFind`, which would otherwise be deleted with no replacement.
+ * Returns the newer version. If that is `backupFind`, it also keeps the media that only `phoneFind`
+ * has, because the phone may hold their only copy.
  */
 function mergeFind(
   backupFind: Find,
@@ -46,7 +46,7 @@ function mergeFind(
   const phoneOnlyMedia = phoneFind.media.filter(
     media => isAvailable(media) && !backupPaths.has(media.localUri),
   );
-  if (phoneOnlyMedia.length === 0 || backupFind.media.every(isAvailable)) {
+  if (phoneOnlyMedia.length === 0) {
     return backupFind;
   }
   const media = [
