@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import sharp, { type Kernel } from 'sharp';
 
 import type { Box, ScanMode } from '../../src/models/Detection';
 import {
@@ -70,7 +70,7 @@ export function projectBox(boxPx: Box, origin: Vector): Box {
 }
 
 /** Returns a kernel that averages along `smear`, which is in pixels. */
-function buildMotionKernel(smear: Vector): sharp.Kernel {
+function buildMotionKernel(smear: Vector): Kernel {
   const radius = Math.max(1, Math.ceil(Math.hypot(smear.x, smear.y) / 2));
   const side = 2 * radius + 1;
   const kernel = new Array<number>(side * side).fill(0);

@@ -1,7 +1,13 @@
 import type { Box, Detection } from '../../models/Detection';
 import { getCenterOffset, getMeanSide, translateBox, type Vector } from './boxes';
+import { MAX_DISTANCE_M } from './distance';
 
 const CONFIRMATION_HIT_COUNT = 3;
+
+/** Distant debris flickers just above the sensitivity, so a weak, distant track needs more hits. */
+const WEAK_CONFIRMATION_HIT_COUNT = 8;
+const STRONG_CONFIDENCE = 0.8;
+
 const MAX_CONFIRMATION_OFFSET = 0.06;
 const MAX_UNCONFIRMED_MISS_COUNT = 2;
 const MAX_VISIBLE_MISS_COUNT = 3;
@@ -23,6 +29,7 @@ export interface TrackHistory {
   /** Consecutive frames without a detection. */
   missCount: number;
   lastSeenMs: number;
+  isConfirmed: boolean;
 }
 
 function interpolate(from: number, to: number, gain: number): number {
@@ -43,21 +50,21 @@ function smoothBox(predicted: Box, detected: Box): Box {
   };
 }
 
-/**
- * The second hit only measures the camera's movement. The confirming one must lie where that
- * movement predicts, which unrelated false positives rarely do.
- */
-function isEvidence(history: TrackHistory, { box }: Detection): boolean {
-  if (history.hitCount !== CONFIRMATION_HIT_COUNT - 1) {
-    return true;
-  }
-  const offset = getCenterOffset(history.box, box);
-  return Math.hypot(offset.x, offset.y) <= Math.max(MAX_CONFIRMATION_OFFSET, getMeanSide(box));
+/** Returns whether `detection`, the next hit of an unconfirmed `history`, proves a tooth. */
+function isConfirmingHit(history: TrackHistory, detection: Detection): boolean {
+  const isWeak =
+    detection.estDistanceM > MAX_DISTANCE_M.basic &&
+    Math.min(history.confidence, detection.confidence) < STRONG_CONFIDENCE;
+  const requiredHitCount = isWeak ? WEAK_CONFIRMATION_HIT_COUNT : CONFIRMATION_HIT_COUNT;
+  // Earlier hits measured the camera's movement. Unrelated false positives rarely agree with it.
+  const offset = getCenterOffset(history.box, detection.box);
+  const maxOffset = Math.max(MAX_CONFIRMATION_OFFSET, getMeanSide(detection.box));
+  return history.hitCount + 1 >= requiredHitCount && Math.hypot(offset.x, offset.y) <= maxOffset;
 }
 
 export function startHistory(id: number, detection: Detection, nowMs: number): TrackHistory {
   const { box, confidence } = detection;
-  return { id, box, confidence, hitCount: 1, missCount: 0, lastSeenMs: nowMs };
+  return { id, box, confidence, hitCount: 1, missCount: 0, lastSeenMs: nowMs, isConfirmed: false };
 }
 
 export function recordHit(
@@ -69,7 +76,8 @@ export function recordHit(
     id: history.id,
     box: smoothBox(history.box, detection.box),
     confidence: interpolate(history.confidence, detection.confidence, SMOOTHING_GAIN),
-    hitCount: history.hitCount + Number(isEvidence(history, detection)),
+    hitCount: history.hitCount + 1,
+    isConfirmed: history.isConfirmed || isConfirmingHit(history, detection),
     missCount: 0,
     lastSeenMs: nowMs,
   };
@@ -80,19 +88,11 @@ export function recordMiss(history: TrackHistory, cameraShift: Vector): TrackHis
   return { ...history, box, missCount: history.missCount + 1 };
 }
 
-function isConfirmed(history: TrackHistory): boolean {
-  return history.hitCount >= CONFIRMATION_HIT_COUNT;
-}
-
-export function isNewlyConfirmed(history: TrackHistory): boolean {
-  return history.hitCount === CONFIRMATION_HIT_COUNT && history.missCount === 0;
-}
-
 export function isVisible(history: TrackHistory): boolean {
-  return isConfirmed(history) && history.missCount <= MAX_VISIBLE_MISS_COUNT;
+  return history.isConfirmed && history.missCount <= MAX_VISIBLE_MISS_COUNT;
 }
 
 export function isExpired(history: TrackHistory, nowMs: number): boolean {
-  const isFlicker = !isConfirmed(history) && history.missCount > MAX_UNCONFIRMED_MISS_COUNT;
+  const isFlicker = !history.isConfirmed && history.missCount > MAX_UNCONFIRMED_MISS_COUNT;
   return isFlicker || nowMs - history.lastSeenMs > MEMORY_MS;
 }

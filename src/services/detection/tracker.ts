@@ -3,7 +3,6 @@ import { translateBox, type Vector } from './boxes';
 import { type BoxMatch, matchBoxes } from './matchBoxes';
 import {
   isExpired,
-  isNewlyConfirmed,
   isVisible,
   recordHit,
   recordMiss,
@@ -94,8 +93,10 @@ export function updateTracks(
     .filter((_, index) => !matches.some(({ detectedIndex }) => detectedIndex === index))
     .map((detection, index) => startHistory(state.nextId + index, detection, nowMs));
 
-  const shouldAlert =
-    continuedHistories.some(isNewlyConfirmed) && nowMs - state.lastAlertMs >= ALERT_COOLDOWN_MS;
+  const hasNewTooth = continuedHistories.some(
+    (history, index) => history.isConfirmed && !predictions[index].isConfirmed,
+  );
+  const shouldAlert = hasNewTooth && nowMs - state.lastAlertMs >= ALERT_COOLDOWN_MS;
   const velocity =
     matches.length > 0
       ? addVectors(state.velocity, scaleVector(residualShift, VELOCITY_GAIN / elapsedMs))

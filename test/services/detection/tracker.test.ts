@@ -42,6 +42,16 @@ describe('alerts', () => {
     expect(listAlertFrames(trackFrames(repeatFrame(60, TOOTH)))).toEqual([2]);
   });
 
+  it.each([
+    [0.65, 0.25, 2],
+    [0.9, 0.8, 2],
+    [0.65, 0.8, 7],
+  ])('at confidence %f and %f m, alerts on frame %i', (confidence, estDistanceM, expectedFrame) => {
+    const frames = repeatFrame(20, { ...TOOTH, confidence, estDistanceM });
+
+    expect(listAlertFrames(trackFrames(frames))).toEqual([expectedFrame]);
+  });
+
   it('alerts on a device that manages only 2 frames a second', () => {
     expect(listAlertFrames(trackFrames(repeatFrame(10, TOOTH), 500))).toEqual([2]);
   });
