@@ -23,9 +23,6 @@ module.exports = {
   testEnvironment: '<rootDir>/test/helpers/environment.js',
   setupFiles: ['@shopify/flash-list/jestSetup', 'react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/helpers/setup.ts'],
-  moduleNameMapper: {
-    '^@neaps/tide-predictor$': '<rootDir>/node_modules/@neaps/tide-predictor/dist/index.js',
-  },
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
   // The first test of a file also pays for transforming React Native with a cold cache.
   testTimeout: 120_000,

@@ -1,15 +1,17 @@
 import { useEffect } from 'react';
-import { deleteSharedFiles } from '../services/export/sharedFiles';
+import { selectHasFindsLoadStarted } from '../store/finds/findsSlice';
 import { loadFinds } from '../store/finds/findsThunks';
-import { useAppDispatch } from '../store/hooks';
-import { useServices } from './useServices';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
 
-/** Loads the collection after launch, so that launch time does not depend on its size. */
-export function useFindsLoader(): void {
+/** Loads the collection after `delayMs`, unless another caller has started the load by then. */
+export function useFindsLoader(delayMs = 0): void {
   const dispatch = useAppDispatch();
-  const { files } = useServices();
+  const hasLoadStarted = useAppSelector(selectHasFindsLoadStarted);
   useEffect(() => {
-    dispatch(loadFinds());
-    deleteSharedFiles(files);
-  }, [dispatch, files]);
+    if (hasLoadStarted) {
+      return undefined;
+    }
+    const timer = setTimeout(() => dispatch(loadFinds()), delayMs);
+    return () => clearTimeout(timer);
+  }, [delayMs, dispatch, hasLoadStarted]);
 }

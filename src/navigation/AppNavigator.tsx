@@ -4,7 +4,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useBackupCleanup } from '../hooks/useBackupCleanup';
+import { useCacheCleanup } from '../hooks/useCacheCleanup';
 import { useEntitlementSync } from '../hooks/useEntitlementSync';
 import { useFindsLoader } from '../hooks/useFindsLoader';
 import { useReminderSync } from '../hooks/useReminderSync';
@@ -13,6 +13,9 @@ import { RootStack } from './navigators/RootStack';
 import { useReminderNavigation } from './useReminderNavigation';
 import { useScreenCounting } from './useScreenCounting';
 
+/** The camera and the model start first, so launch time does not depend on the collection's size. */
+const FINDS_PRELOAD_DELAY_MS = 3000;
+
 const theme = {
   ...DefaultTheme,
   colors: { ...DefaultTheme.colors, background: colors.background },
@@ -20,8 +23,8 @@ const theme = {
 
 /** Keeps the store current. It renders nothing, so its updates do not re-render the screens. */
 function StoreSync(): null {
-  useFindsLoader();
-  useBackupCleanup();
+  useFindsLoader(FINDS_PRELOAD_DELAY_MS);
+  useCacheCleanup();
   useEntitlementSync();
   useReminderSync();
   return null;

@@ -8,6 +8,7 @@ import {
   renderApp,
   restartApp,
 } from '../helpers/renderApp';
+import { buildFind, storeFinds } from '../helpers/storedFinds';
 
 describe('the welcome', () => {
   test('opens on a fresh install', async () => {
@@ -25,6 +26,18 @@ describe('the welcome', () => {
 
     expect(screen.getByRole('tab', { name: 'Scan' })).toBeSelected();
   });
+});
+
+test('Scan opens before any find has been read', async () => {
+  const services = createFakeServices();
+  storeFinds(services, [buildFind()]);
+  const getMany = jest.spyOn(services.storage, 'getMany');
+
+  await renderApp({ services });
+  await finishTransitions();
+
+  expect(screen.getByRole('button', { name: 'Capture Photo' })).toBeEnabled();
+  expect(getMany).not.toHaveBeenCalled();
 });
 
 describe('a slow read', () => {

@@ -32,6 +32,8 @@ export function TextField({
           aria-label={label}
           maxFontSizeMultiplier={maxFontScales.body}
           placeholderTextColor={colors.textSecondary}
+          // iOS scrolls a multiline field clear of the keyboard only if the field cannot scroll.
+          scrollEnabled={inputProps.multiline ? false : undefined}
           style={[styles.input, inputProps.multiline && styles.multiline]}
           onFocus={event => {
             setIsFocused(true);

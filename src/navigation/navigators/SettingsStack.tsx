@@ -1,5 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
+import { useFindsLoader } from '../../hooks/useFindsLoader';
 import { SettingsScreen } from '../../screens/SettingsScreen/SettingsScreen';
 import { AboutScreen } from '../../screens/AboutScreen/AboutScreen';
 import { BackupScreen } from '../../screens/BackupScreen/BackupScreen';
@@ -10,6 +11,7 @@ import { useStackOptions } from '../useStackOptions';
 const Stack = createStackNavigator<TabStackParamList>();
 
 export function SettingsStack(): ReactNode {
+  useFindsLoader();
   return (
     <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="Settings" component={SettingsScreen} />

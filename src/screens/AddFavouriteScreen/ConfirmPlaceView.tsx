@@ -69,8 +69,6 @@ export function ConfirmPlaceView({ viewModel, pin }: ConfirmPlaceViewProps): Rea
         label={hasStreetField ? 'Beach or town' : 'Address'}
         maxLength={MAX_ADDRESS_LENGTH}
         multiline={!hasStreetField}
-        // iOS scrolls a multiline field clear of the keyboard only if the field itself cannot scroll.
-        scrollEnabled={false}
       />
       {hasTideData && (
         <Button label="Choose another place" icon="magnify" variant="text" onPress={searchAgain} />

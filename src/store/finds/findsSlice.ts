@@ -7,7 +7,7 @@ type FindsStatus = 'loading' | 'failed' | 'ready';
 
 /** A mirror of storage: the thunks dispatch each action after its write has finished. */
 interface FindsState extends StoredFinds {
-  status: FindsStatus;
+  status: FindsStatus | 'idle';
 }
 
 export const findsLoadStarted = createAction('finds/loadStarted');
@@ -16,7 +16,7 @@ export const findsLoaded = createAction<StoredFinds>('finds/loaded');
 export const findsWritten = createAction<Find[]>('finds/written');
 export const findRemoved = createAction<string>('finds/removed');
 
-const INITIAL_STATE: FindsState = { status: 'loading', finds: [], unreadableIds: [] };
+const INITIAL_STATE: FindsState = { status: 'idle', finds: [], unreadableIds: [] };
 
 /** A plain reducer, because Immer would proxy and deep-freeze every find of a large collection. */
 export const findsReducer: Reducer<FindsState> = (state = INITIAL_STATE, action) => {
@@ -45,7 +45,10 @@ export const findsReducer: Reducer<FindsState> = (state = INITIAL_STATE, action)
 
 /** In no particular order. The list is complete only when the status is `ready`. */
 export const selectFinds = (state: RootState): Find[] => state.finds.finds;
-export const selectFindsStatus = (state: RootState): FindsStatus => state.finds.status;
+export const selectHasFindsLoadStarted = (state: RootState): boolean =>
+  state.finds.status !== 'idle';
+export const selectFindsStatus = ({ finds }: RootState): FindsStatus =>
+  finds.status === 'idle' ? 'loading' : finds.status;
 export const selectFindCount = (state: RootState): number => state.finds.finds.length;
 export const selectUnreadableFindCount = (state: RootState): number =>
   state.finds.unreadableIds.length;
