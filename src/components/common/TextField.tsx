@@ -82,6 +82,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
+    // With proportional figures, this font makes "1 1/4" look like "11/4".
+    fontVariant: ['tabular-nums'],
     color: colors.text,
   },
   multiline: { minHeight: 104, paddingVertical: spacing.md, textAlignVertical: 'top' },

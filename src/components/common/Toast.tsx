@@ -7,8 +7,8 @@ import { colors, radii, spacing } from '../../styles';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-/** Toasts appear below the header band and the buttons at the top of Scan. */
-const TOP_CONTROLS_HEIGHT = 120;
+/** Tall enough to cover both lines of a header band. */
+const MIN_HEIGHT = 68;
 
 const TONES = {
   success: { icon: 'check-circle', color: 'secondaryOnDark', durationMs: 2500 },
@@ -35,9 +35,9 @@ function ToastCard({ message }: MessageComponentProps): ReactNode {
   );
 }
 
-/** Renders the toasts of `showToast`. Mount it once, above every screen. */
+/** Renders the toasts of `showToast`. Presses pass through to the screen beneath. */
 export function ToastHost(): ReactNode {
-  const top = useSafeAreaInsets().top + TOP_CONTROLS_HEIGHT;
+  const top = useSafeAreaInsets().top + spacing.xs;
   const isAnimated = !useIsMotionReduced();
   return (
     <View style={[styles.host, { top }]}>
@@ -49,11 +49,13 @@ export function ToastHost(): ReactNode {
 const styles = StyleSheet.create({
   host: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
   card: {
+    minHeight: MIN_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    marginHorizontal: spacing.lg,
-    padding: spacing.lg,
+    marginHorizontal: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.controlBorder,
