@@ -7,11 +7,15 @@ import {
   readStoredSlice,
   SLICE_FORMAT_VERSION,
 } from './persistence/readStoredSlice';
+import { RetryingWriter } from './persistence/RetryingWriter';
 import { changeSettings } from './settings/settingsSlice';
 import { persistedSlices, unpersistedReducers } from './slices';
 import type { AppStore } from './types';
 
 interface OpenStoreOptions extends ReadOptions {
+  /** Writes the slices. A caller that retries failed writes passes its own. */
+  writer?: RetryingWriter;
+  /** Not called for a disposable slice, which holds no change of the user's. */
   onWriteError(error: Error): void;
 }
 
@@ -29,15 +33,21 @@ export async function openStore(services: Services, options: OpenStoreOptions): 
     ),
   );
 
+  const writer = options.writer ?? new RetryingWriter(services.storage);
+  const storage = {
+    getItem: (key: string) => services.storage.getItem(key),
+    setItem: (key: string, value: string) => writer.writeValue(key, value),
+    removeItem: (key: string) => services.storage.removeItem(key),
+  };
   const reducers: Record<string, Reducer> = { ...unpersistedReducers };
   for (const [name, slice] of slices) {
     const config = {
       key: name,
       version: SLICE_FORMAT_VERSION,
-      storage: services.storage,
+      storage,
       timeout: 0,
       getStoredState: async () => storedStates[name] as PersistedState,
-      writeFailHandler: options.onWriteError,
+      writeFailHandler: slice.isDisposable ? undefined : options.onWriteError,
     };
     reducers[name] = persistReducer(config, slice.reducer);
   }

@@ -4,9 +4,12 @@ import {
   advanceTime,
   finishTransitions,
   launchApp,
+  openTab,
   pressButton,
+  pressControl,
   renderApp,
   restartApp,
+  setForeground,
 } from '../helpers/renderApp';
 import { buildFind, storeFinds } from '../helpers/storedFinds';
 
@@ -109,12 +112,72 @@ describe('a corrupt value', () => {
   });
 });
 
-test('a failed write shows a message', async () => {
-  const services = createFakeServices();
-  jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('disk is full'));
-  jest.spyOn(console, 'error').mockImplementation(() => {});
+describe('a failed write', () => {
+  const DISK_FULL_ERROR = new Error('disk is full');
 
-  await renderApp({ services });
+  async function renderWithFailingWrites(error: Error) {
+    const services = await renderApp();
+    await finishTransitions();
+    // redux-persist logs each failure.
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    const setItem = jest.spyOn(services.storage, 'setItem').mockRejectedValue(error);
+    await openTab('Settings');
+    await finishTransitions();
+    return { services, setItem };
+  }
 
-  expect(await screen.findByText(/Couldn't save your changes/)).toBeOnTheScreen();
+  async function toggleSound() {
+    await pressControl('switch', 'Sound');
+    await finishTransitions();
+  }
+
+  test('asks for space when the disk is full', async () => {
+    await renderWithFailingWrites(DISK_FULL_ERROR);
+
+    await toggleSound();
+
+    expect(screen.getByText(/Couldn't save your changes. Free up/)).toBeOnTheScreen();
+  });
+
+  test('does not blame the space for another error', async () => {
+    await renderWithFailingWrites(new Error('I/O error'));
+
+    await toggleSound();
+
+    expect(screen.getByText(/Toothline will try again/)).toBeOnTheScreen();
+  });
+
+  test('of a screen count shows no message', async () => {
+    const { setItem } = await renderWithFailingWrites(DISK_FULL_ERROR);
+
+    expect(setItem).toHaveBeenCalledWith('persist:usage', expect.any(String));
+    expect(screen.queryByText(/Couldn't save/)).toBeNull();
+  });
+
+  test('is stored when the user returns from freeing up space', async () => {
+    const { services, setItem } = await renderWithFailingWrites(DISK_FULL_ERROR);
+    await toggleSound();
+
+    await setForeground(services, false);
+    setItem.mockRestore();
+    await setForeground(services, true);
+    await restartApp(services);
+    await openTab('Settings');
+
+    expect(screen.getByRole('switch', { name: 'Sound' })).not.toBeChecked();
+  });
+
+  test('is not retried over a later value', async () => {
+    const { services, setItem } = await renderWithFailingWrites(DISK_FULL_ERROR);
+    await toggleSound();
+    setItem.mockRestore();
+    await toggleSound();
+
+    await setForeground(services, false);
+    await setForeground(services, true);
+    await restartApp(services);
+    await openTab('Settings');
+
+    expect(screen.getByRole('switch', { name: 'Sound' })).toBeChecked();
+  });
 });

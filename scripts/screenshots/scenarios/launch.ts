@@ -21,8 +21,10 @@ export const scenarios: Scenario[] = [
       await phone.pressButton('Retry');
       await phone.waitForText('Start hunting');
       await captureState('welcome');
-      await phone.setControl('storage', 'full');
       await phone.pressButton('Start hunting');
+      await phone.openTab('Settings');
+      await phone.setControl('storage', 'full');
+      await phone.page.getByRole('switch', { name: 'Sound' }).click();
       await phone.waitForText("Couldn't save your changes");
       await captureState('write-error');
     },
