@@ -1,6 +1,7 @@
 import { CommonActions, type NavigationContainerRefWithCurrent } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStore } from 'react-redux';
+import { useDialogs } from '../components/modals';
 import { useServices } from '../hooks/useServices';
 import { selectFavourites } from '../store/favourites/favouritesSlice';
 import type { RootState } from '../store/types';
@@ -11,6 +12,7 @@ export function useReminderNavigation(
   navigationRef: NavigationContainerRefWithCurrent<ReactNavigation.RootParamList>,
 ): void {
   const { reminderScheduler } = useServices();
+  const { dismissSheet } = useDialogs();
   const store = useStore<RootState>();
 
   // This effect runs after those of the navigators below it, so they can handle a held press.
@@ -24,10 +26,11 @@ export function useReminderNavigation(
         const params: TabParamList['TidesTab'] = hasFavourite
           ? { screen: 'TideDetail', params: { favouriteId }, initial: false }
           : { screen: 'Tides', pop: true };
+        dismissSheet();
         navigationRef.dispatch(
           CommonActions.navigate('Tabs', { screen: 'TidesTab', params }, { pop: true }),
         );
       }),
-    [navigationRef, reminderScheduler, store],
+    [dismissSheet, navigationRef, reminderScheduler, store],
   );
 }

@@ -1,7 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { openEditFavourite } from '../helpers/addFavourite';
-import { fillField, finishTransitions, pressButton, renderApp } from '../helpers/renderApp';
+import {
+  fillField,
+  finishTransitions,
+  openTab,
+  pressButton,
+  renderApp,
+} from '../helpers/renderApp';
 import { CASPERSEN, FOLLY_PIER } from '../helpers/tides';
 
 const stored = {
@@ -74,6 +80,28 @@ test('a reminder opens Tide Detail over an edited form once the user discards it
   await pressReminder(services, CASPERSEN.id);
   await pressButton('Discard');
   await finishTransitions();
+
+  expectTideDetail(CASPERSEN.label);
+});
+
+test('a reminder closes an open sheet', async () => {
+  const services = await renderApp({ stored });
+  await openTab('Tides');
+  await pressButton(`Options for ${FOLLY_PIER.label}`);
+
+  await pressReminder(services, CASPERSEN.id);
+
+  expectTideDetail(CASPERSEN.label);
+});
+
+test("a reminder over the microphone's explanation starts no recording", async () => {
+  const services = createFakeServices();
+  services.permissions.statuses.microphone = 'undetermined';
+  await renderApp({ services, stored });
+  await pressButton('Record Video');
+  await screen.findByText('Add sound to your videos?');
+
+  await pressReminder(services, CASPERSEN.id);
 
   expectTideDetail(CASPERSEN.label);
 });

@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import type { ComponentPropsWithRef, ReactNode } from 'react';
+import { StyleSheet, Text } from 'react-native';
 import { type ColorName, colors, maxFontScales, type TextVariant, typography } from '../../styles';
 
-interface AppTextProps extends TextProps {
+interface AppTextProps extends ComponentPropsWithRef<typeof Text> {
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;

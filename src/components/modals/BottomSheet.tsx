@@ -7,6 +7,8 @@ import { colors, radii, spacing } from '../../styles';
 
 const ENTER_DURATION_MS = 180;
 const ENTER_OFFSET = 48;
+/** Longer than the interval between the two taps of a double tap. */
+const TOUCH_DELAY_MS = 400;
 
 interface BottomSheetProps {
   onDismiss: () => void;
@@ -18,6 +20,7 @@ export function BottomSheet({ onDismiss, children }: BottomSheetProps): ReactNod
   const insets = useSafeAreaInsets();
   const isMotionReduced = useIsMotionReduced();
   const [progress] = useState(() => new Animated.Value(0));
+  const [isTouchable, setIsTouchable] = useState(false);
 
   useEffect(() => lifecycle.interceptBackButton(onDismiss), [lifecycle, onDismiss]);
 
@@ -25,6 +28,11 @@ export function BottomSheet({ onDismiss, children }: BottomSheetProps): ReactNod
     const config = { toValue: 1, duration: ENTER_DURATION_MS, useNativeDriver: true };
     Animated.timing(progress, config).start();
   }, [progress]);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsTouchable(true), TOUCH_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   const translateY = progress.interpolate({
     inputRange: [0, 1],
@@ -46,6 +54,8 @@ export function BottomSheet({ onDismiss, children }: BottomSheetProps): ReactNod
           {children}
         </ScrollView>
       </Animated.View>
+      {/* The second tap of a double tap must not confirm a deletion, or dismiss the sheet. */}
+      {!isTouchable && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../styles';
 import { AppText, Button, Icon, type IconName } from '../common';
+import { SheetHeading } from './SheetHeading';
 
 export interface Confirmation {
   icon: IconName;
@@ -31,9 +32,7 @@ export function ConfirmDialog({
         <Icon name={icon} size={32} color={isDestructive ? 'error' : 'primary'} />
       </View>
       <View style={styles.group}>
-        <AppText role="heading" variant="subtitle" isCentered>
-          {title}
-        </AppText>
+        <SheetHeading isCentered>{title}</SheetHeading>
         <AppText color="textSecondary" isCentered>
           {message}
         </AppText>

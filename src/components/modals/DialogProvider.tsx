@@ -12,9 +12,13 @@ interface Dialogs {
   showSheet<Result>(
     render: (close: (result: Result | null) => void) => ReactNode,
   ): Promise<Result | null>;
+  /** Closes the open sheet, if there is one, as if the user had dismissed it. */
+  dismissSheet(): void;
 }
 
 interface OpenSheet {
+  /** A sheet that replaces another mounts afresh. */
+  key: number;
   content: ReactNode;
   dismiss: () => void;
 }
@@ -30,6 +34,7 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
 
   const dialogs = useMemo((): Dialogs => {
     let dismissOpenSheet: (() => void) | undefined;
+    let sheetCount = 0;
 
     const showSheet: Dialogs['showSheet'] = render =>
       new Promise(resolve => {
@@ -40,11 +45,13 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
           resolve(result);
         };
         dismissOpenSheet = () => close(null);
-        setSheet({ content: render(close), dismiss: dismissOpenSheet });
+        sheetCount += 1;
+        setSheet({ key: sheetCount, content: render(close), dismiss: dismissOpenSheet });
       });
 
     return {
       showSheet,
+      dismissSheet: () => dismissOpenSheet?.(),
       chooseOption: menu => showSheet(close => <OptionMenu {...menu} onAnswer={close} />),
       confirmAction: async confirmation =>
         (await showSheet<boolean>(close => <ConfirmDialog {...confirmation} onAnswer={close} />)) ??
@@ -57,7 +64,11 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
       <View aria-hidden={sheet !== null} collapsable={false} style={styles.content}>
         {children}
       </View>
-      {sheet && <BottomSheet onDismiss={sheet.dismiss}>{sheet.content}</BottomSheet>}
+      {sheet && (
+        <BottomSheet key={sheet.key} onDismiss={sheet.dismiss}>
+          {sheet.content}
+        </BottomSheet>
+      )}
     </DialogsContext>
   );
 }

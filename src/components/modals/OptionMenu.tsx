@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { AppText, Button, Icon, type IconName, ListGroup, ListRow } from '../common';
+import { Button, Icon, type IconName, ListGroup, ListRow } from '../common';
+import { SheetHeading } from './SheetHeading';
 
 interface MenuOption<Value> {
   value: Value;
@@ -27,9 +28,9 @@ export function OptionMenu<Value>({
 }: OptionMenuProps<Value>): ReactNode {
   return (
     <>
-      <AppText role="heading" variant="heading" isCentered>
+      <SheetHeading variant="heading" isCentered>
         {title}
-      </AppText>
+      </SheetHeading>
       <ListGroup>
         {options.map(({ value, ...row }) => (
           <ListRow

@@ -1,1 +1,2 @@
 export * from './DialogProvider';
+export * from './SheetHeading';

@@ -1,13 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  AppText,
-  IconButton,
-  type IconName,
-  ListGroup,
-  ListRow,
-  Notice,
-} from '../../components/common';
+import { IconButton, type IconName, ListGroup, ListRow, Notice } from '../../components/common';
+import { SheetHeading } from '../../components/modals';
 import { spacing } from '../../styles';
 
 const TIPS: { icon: IconName; title: string; detail: string }[] = [
@@ -37,9 +31,7 @@ export function HelpSheet({ onClose }: { onClose: () => void }): ReactNode {
   return (
     <>
       <View style={styles.header}>
-        <AppText role="heading" variant="subtitle" style={styles.title}>
-          How to find teeth
-        </AppText>
+        <SheetHeading style={styles.title}>How to find teeth</SheetHeading>
         <IconButton icon="close" label="Close" onPress={onClose} />
       </View>
       <ListGroup>

@@ -45,7 +45,7 @@ export function useCapture(camera: Camera | null, scanner: Scanner, isVisible: b
   }
 
   async function runCapture(
-    captureMedia: (readyCamera: Camera) => Promise<CapturedMedia>,
+    captureMedia: (readyCamera: Camera) => Promise<CapturedMedia | null>,
     failureMessage: string,
   ): Promise<void> {
     if (camera === null || isCapturing.current) {
@@ -56,6 +56,9 @@ export function useCapture(camera: Camera | null, scanner: Scanner, isVisible: b
     const initialConfidence = getBestConfidence();
     try {
       const media = await captureMedia(camera);
+      if (media === null) {
+        return;
+      }
       const detectionConfidence = initialConfidence ?? getBestConfidence();
       navigation.navigate('SaveFind', { media: [media], detectionConfidence });
     } catch (error) {
@@ -68,10 +71,14 @@ export function useCapture(camera: Camera | null, scanner: Scanner, isVisible: b
     }
   }
 
-  async function captureVideo(readyCamera: Camera): Promise<CapturedMedia> {
+  /** Resolves null if Scan was left while the microphone's explanation was open. */
+  async function captureVideo(readyCamera: Camera): Promise<CapturedMedia | null> {
     const microphoneStatus = hasAskedForMicrophone.current
       ? await permissions.checkPermission('microphone')
       : await requestPermission('microphone', MICROPHONE_EXPLANATION);
+    if (!navigation.isFocused()) {
+      return null;
+    }
     hasAskedForMicrophone.current = true;
     const newRecording = await readyCamera.startRecording({
       hasAudio: microphoneStatus === 'granted',
