@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { type ColorName, colors, radii, spacing } from '../../styles';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -14,17 +14,32 @@ interface NoticeProps {
   message: string;
   tone?: keyof typeof TONES;
   icon?: IconName;
+  /** Speaks the message to screen readers when it appears. True by default for errors. */
+  isAnnounced?: boolean;
 }
 
 /** A message that stays in the layout for as long as it applies. */
-export function Notice({ message, tone = 'info', icon }: NoticeProps): ReactNode {
+export function Notice({
+  message,
+  tone = 'info',
+  icon,
+  isAnnounced = tone === 'error',
+}: NoticeProps): ReactNode {
   const { fill, content, icon: toneIcon } = TONES[tone];
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (isAnnounced) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [isAnnounced, message]);
+
   return (
     <View style={[styles.notice, { backgroundColor: colors[fill] }]}>
       <Icon name={icon ?? toneIcon} size={21} color={content} />
       <AppText
         role={tone === 'error' ? 'alert' : undefined}
-        aria-live="polite"
+        aria-live={isAnnounced ? undefined : 'polite'}
         variant="detail"
         style={styles.message}
       >

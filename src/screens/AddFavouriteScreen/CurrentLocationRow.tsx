@@ -32,6 +32,7 @@ export function CurrentLocationRow({ status, locatePhone, openSettings }: Curren
       {status === 'failed' && (
         <Notice
           tone="warning"
+          isAnnounced
           message="Couldn't find your position. Try again in the open, or search for your beach."
         />
       )}

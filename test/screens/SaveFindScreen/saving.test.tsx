@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import type { CapturedMedia } from '../../../src/models/CapturedMedia';
 import {
   capturePhoto,
@@ -56,6 +57,16 @@ test('a full disk keeps the form and says why', async () => {
 
   expect(screen.getByText(/this phone is out of space/)).toBeVisible();
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('By the pier');
+});
+
+test('a failed save is spoken to screen readers', async () => {
+  const services = await openCaptureForm();
+  jest.spyOn(services.files, 'copyFile').mockRejectedValue(new Error('write failed: ENOSPC'));
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await submitFindForm();
+
+  expect(announce).toHaveBeenCalledWith(expect.stringMatching(/out of space/));
 });
 
 test('saving again after a failed write stores one find and only its files', async () => {
