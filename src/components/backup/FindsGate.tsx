@@ -13,11 +13,11 @@ export function FindsGate({ children }: { children: ReactNode }): ReactNode {
     case 'failed':
       return (
         <StatusView
-          icon="alert-circle-outline"
+          icon="database-alert-outline"
           title="Couldn't open your finds"
           message="Backing up and restoring need all of your finds."
         >
-          <Button label="Retry" onPress={() => dispatch(loadFinds())} />
+          <Button label="Retry" icon="refresh" onPress={() => dispatch(loadFinds())} />
         </StatusView>
       );
     case 'ready':

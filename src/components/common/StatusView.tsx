@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../styles';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -28,8 +29,10 @@ export function StatusView({
 }: StatusViewProps): ReactNode {
   const ringsSize = Math.min(200, useWindowDimensions().height * 0.22);
   const color = isOnDark ? 'secondaryOnDark' : 'primary';
+  // Without a tab bar, the last button must still scroll clear of the system's bottom bar.
+  const paddingBottom = Math.max(spacing.xl, useSafeAreaInsets().bottom + spacing.sm);
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
       <ScanRings size={ringsSize} color={color} isPulsing={isLoading}>
         {icon ? (
           <Icon name={icon} size={ringsSize * 0.27} color={color} />

@@ -25,7 +25,7 @@ export function BackupScreen(): ReactNode {
       case 'failed':
         return (
           <StatusView icon="alert-circle-outline" {...state.failure}>
-            <Button label="Try again" onPress={startBackup} />
+            <Button label="Try again" icon="refresh" onPress={startBackup} />
           </StatusView>
         );
       default:
