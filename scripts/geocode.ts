@@ -17,12 +17,11 @@ async function printMatches(): Promise<void> {
     console.log(JSON.stringify(matches.map(({ address, lat, lng }) => ({ address, lat, lng }))));
     return;
   }
-  for (const { address, lat, lng } of matches) {
-    console.log(`${lat.toFixed(3).padStart(7)} ${lng.toFixed(3).padStart(8)}  ${address}`);
-  }
-  if (matches.length === 0) {
-    console.log('No match. Include a beach, a town or a US ZIP code.');
-  }
+  const lines = matches.map(
+    ({ address, lat, lng }) =>
+      `${lat.toFixed(3).padStart(7)} ${lng.toFixed(3).padStart(8)}  ${address}`,
+  );
+  console.log(lines.join('\n') || 'No match. Include a beach, a town or a US ZIP code.');
 }
 
 printMatches().catch((error: Error) => {
