@@ -32,7 +32,7 @@ def parse_arguments() -> argparse.Namespace:
     parser.add_argument("--output", type=Path, default=MODEL_PATH, help="the ONNX file to write")
     parser.add_argument("--seed", type=int, default=1)
     parser.add_argument("--proposer-steps", type=int, default=15_000)
-    parser.add_argument("--classifier-rounds", type=int, default=500)
+    parser.add_argument("--classifier-rounds", type=int, default=400)
     parser.add_argument("--threads", type=int, default=2, help="of the training process")
     parser.add_argument("--workers", type=int, default=2, help="processes that compose scenes")
     arguments = parser.parse_args()

@@ -18,8 +18,11 @@ DEFAULT_SENSITIVITY = 0.6
 # The fitted probability of a tooth that the default sensitivity demands. It is above the
 # sensitivity itself because teeth are far rarer on a beach than in the scenes.
 DEFAULT_PROBABILITY = 0.75
+# A wider view holds more debris per tooth, which the scenes do not model, so the odds of a tooth
+# are multiplied by its size relative to this fraction of the image (a 3 cm tooth at 60 cm).
+NEUTRAL_RELATIVE_SIZE = 0.05
 # Spreads the logits, so that the sensitivity range of 0.5 to 0.8 spans a useful trade-off.
-TEMPERATURE = 1.6
+TEMPERATURE = 2.4
 
 logger = logging.getLogger(__name__)
 
@@ -63,7 +66,8 @@ def calibrate_detector(workspace: Workspace, detector: Detector) -> None:
     scenes = compose_holdout_scenes(workspace)
     rows = torch.cat([describe_scene(detector, scene) for scene in scenes])
     weights = fit_logistic_regression(rows[:, :-1], rows[:, -1:])
-    weights[-1] -= compute_logit(DEFAULT_PROBABILITY)
+    weights[-2] += 1
+    weights[-1] -= math.log(NEUTRAL_RELATIVE_SIZE) + compute_logit(DEFAULT_PROBABILITY)
     weights /= TEMPERATURE
     weights[-1] += compute_logit(DEFAULT_SENSITIVITY)
     detector.feature_weights = weights

@@ -6,7 +6,7 @@ const CONFIRMATION_HIT_COUNT = 3;
 
 /** Distant debris flickers just above the sensitivity, so a weak, distant track needs more hits. */
 const WEAK_CONFIRMATION_HIT_COUNT = 8;
-const STRONG_CONFIDENCE = 0.8;
+const STRONG_CONFIDENCE = 0.75;
 
 const MAX_CONFIRMATION_OFFSET = 0.06;
 const MAX_UNCONFIRMED_MISS_COUNT = 2;

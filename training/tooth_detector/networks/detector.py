@@ -9,10 +9,12 @@ from .crops import crop_candidates, crop_thumbnails, refine_boxes
 from .proposer import Proposer
 
 # Each stage passes on at most this many candidates above this logit, which bounds a frame's time.
-MIN_PROPOSAL_LOGIT, MAX_PROPOSAL_COUNT = -1.5, 96
-MIN_SCREENER_LOGIT, OUTPUT_ROW_COUNT = -1.5, 16
+MIN_PROPOSAL_LOGIT, MAX_PROPOSAL_COUNT = -1.8, 96
+MIN_SCREENER_LOGIT, OUTPUT_ROW_COUNT = -2.2, 16
 # The verifier takes a second look at a few candidates whose logit is this near to the decision.
 UNCERTAIN_LOGIT, UNCERTAIN_MARGIN, MAX_UNCERTAIN_COUNT = 1.0, 2.0, 5
+# The app shows whole percentages, and must never claim certainty.
+MAX_CONFIDENCE = 0.99
 
 
 def select_survivors(scores: Tensor, min_score: float, max_count: int) -> Tensor:
@@ -62,7 +64,7 @@ class Detector(nn.Module):
     def forward(self, image: Tensor) -> Tensor:
         """Return rows of left, top, right, bottom in pixels and confidence, padded with zeros."""
         features, boxes = self.describe_candidates(image)
-        confidences = (features @ self.feature_weights).sigmoid()
+        confidences = (features @ self.feature_weights).sigmoid().clamp(max=MAX_CONFIDENCE)
         centers, extents = boxes[:, :2], boxes[:, 2:] / 2
         rows = torch.cat([centers - extents, centers + extents, confidences], dim=1)
         padded = torch.cat([rows, torch.zeros(OUTPUT_ROW_COUNT, 5)])
