@@ -12,7 +12,7 @@ export interface FrameResult {
 }
 
 /** A ratio is `NaN` when its denominator is 0. */
-export interface Scores {
+interface Scores {
   toothCount: number;
   recall: number;
   precision: number;

@@ -12,7 +12,7 @@ import { captureFrame, getViewOrigin, type Ground, type Pan, projectBox } from '
 /** The slowest rate that the app allows, and so the longest time to an alert. */
 const FRAME_INTERVAL_MS = 100;
 
-export interface PanScenario {
+interface PanScenario {
   ground: Ground;
   pan: Pan;
   durationMs: number;
@@ -28,7 +28,7 @@ export interface ToothOutcome {
   confirmationTimesMs: number[];
 }
 
-export interface PanOutcome {
+interface PanOutcome {
   teeth: ToothOutcome[];
   alertCount: number;
 }

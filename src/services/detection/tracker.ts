@@ -10,7 +10,7 @@ import {
   type TrackHistory,
 } from './trackHistory';
 
-export const ALERT_COOLDOWN_MS = 1500;
+const ALERT_COOLDOWN_MS = 1500;
 
 /** The camera's velocity is not extrapolated over a longer gap between frames. */
 const MAX_PREDICTION_MS = 250;
@@ -28,7 +28,7 @@ export interface Track {
   confidence: number;
 }
 
-export interface TrackerState {
+interface TrackerState {
   histories: TrackHistory[];
   /** How fast the ground moves through the frame, in frames' widths and heights per millisecond. */
   velocity: Vector;
