@@ -1,11 +1,9 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useFormatter } from '../../hooks/useFormatter';
 import { colors, radii, spacing } from '../../styles';
 import { AppText, Button, type IconName, StatusView } from '../common';
-
-/** Cancel appears where the button that started the task was, so a double tap would press it. */
-const CANCEL_DELAY_MS = 400;
 
 interface TaskProgressViewProps {
   icon: IconName;
@@ -22,12 +20,8 @@ export function TaskProgressView({
   onCancel,
 }: TaskProgressViewProps): ReactNode {
   const { formatNumber } = useFormatter();
-  const [canCancel, setCanCancel] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setCanCancel(true), CANCEL_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  // Cancel appears where the button that started the task was.
+  const isGuarded = useDoubleTapGuard();
 
   return (
     <StatusView
@@ -54,7 +48,7 @@ export function TaskProgressView({
           </AppText>
         </View>
       )}
-      <Button label="Cancel" variant="outline" isDisabled={!canCancel} onPress={onCancel} />
+      <Button label="Cancel" variant="outline" isDisabled={isGuarded} onPress={onCancel} />
     </StatusView>
   );
 }

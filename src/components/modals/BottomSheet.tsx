@@ -1,14 +1,13 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { Animated, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
 import { useServices } from '../../hooks/useServices';
 import { colors, radii, spacing } from '../../styles';
 
 const ENTER_DURATION_MS = 180;
 const ENTER_OFFSET = 48;
-/** Longer than the interval between the two taps of a double tap. */
-const TOUCH_DELAY_MS = 400;
 
 interface BottomSheetProps {
   onDismiss: () => void;
@@ -20,7 +19,7 @@ export function BottomSheet({ onDismiss, children }: BottomSheetProps): ReactNod
   const insets = useSafeAreaInsets();
   const isMotionReduced = useIsMotionReduced();
   const [progress] = useState(() => new Animated.Value(0));
-  const [isTouchable, setIsTouchable] = useState(false);
+  const isGuarded = useDoubleTapGuard();
 
   useEffect(() => lifecycle.interceptBackButton(onDismiss), [lifecycle, onDismiss]);
 
@@ -28,11 +27,6 @@ export function BottomSheet({ onDismiss, children }: BottomSheetProps): ReactNod
     const config = { toValue: 1, duration: ENTER_DURATION_MS, useNativeDriver: true };
     Animated.timing(progress, config).start();
   }, [progress]);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsTouchable(true), TOUCH_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   const translateY = progress.interpolate({
     inputRange: [0, 1],
@@ -55,7 +49,7 @@ export function BottomSheet({ onDismiss, children }: BottomSheetProps): ReactNod
         </ScrollView>
       </Animated.View>
       {/* The second tap of a double tap must not confirm a deletion, or dismiss the sheet. */}
-      {!isTouchable && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      {isGuarded && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }
