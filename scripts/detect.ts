@@ -5,7 +5,7 @@ import { parseArgs } from 'node:util';
 import type { Detection, ScanMode } from '../src/models/Detection';
 import { DEFAULT_SENSITIVITY, type DetectorSession, detectTeeth } from '../src/services/detection';
 import { loadNodeDetectorSession, readInputFrame } from './detection';
-import { reportError } from './detection/reportError';
+import { reportError } from './support/reportError';
 import { writeAnnotatedImage } from './detection/writeAnnotatedImage';
 
 const USAGE =

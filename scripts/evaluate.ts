@@ -1,7 +1,7 @@
 import { DEFAULT_SENSITIVITY, detectTeeth } from '../src/services/detection';
 import { loadNodeDetectorSession, readInputFrame } from './detection';
 import { readLabelledFrames } from './detection/labelledFrames';
-import { reportError } from './detection/reportError';
+import { reportError } from './support/reportError';
 import { type FrameResult, scoreFrames } from './detection/scoreFrames';
 
 const SENSITIVITIES = [0.5, 0.55, 0.6, 0.65, 0.7, 0.75, 0.8];

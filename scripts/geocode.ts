@@ -1,6 +1,7 @@
 /** Prints the address search results, best first, with the app's own code. */
 import { parseArgs } from 'node:util';
 import { createBundledGeocoder } from '../src/services/geocoding/createBundledGeocoder';
+import { reportError } from './support/reportError';
 
 const USAGE = 'Usage: npm run geocode -- [--json] TEXT';
 
@@ -24,7 +25,4 @@ async function printMatches(): Promise<void> {
   console.log(lines.join('\n') || 'No match. Include a beach, a town or a US ZIP code.');
 }
 
-printMatches().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+printMatches().catch(reportError);

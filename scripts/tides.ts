@@ -9,6 +9,7 @@ import { loadTideData } from '../src/services/tides/loadTideData';
 import { predictExtremes } from '../src/services/tides/predictExtremes';
 import { MAX_STATION_DISTANCE_KM, selectStation } from '../src/services/tides/selectStation';
 import { DAY_MS } from '../src/utils/time';
+import { reportError } from './support/reportError';
 
 const USAGE =
   'Usage: npm run tides -- (--lat=N --lng=N | --station=ID) [--from=ISO] [--days=N] [--json]';
@@ -109,7 +110,4 @@ async function printTides(): Promise<void> {
   }
 }
 
-printTides().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+printTides().catch(reportError);
