@@ -12,7 +12,7 @@ const PHOTO_URLS = [photoUrl0, photoUrl1, photoUrl2, photoUrl3, photoUrl4, photo
 /** The first frame of the sample video. */
 export const SAMPLE_POSTER_URL = photoUrl2;
 
-/** Rendered by samples/render_samples.py. `index` selects a photo; there is one video. */
+/** Rendered by training/tooth_detector/samples. `index` selects a photo; there is one video. */
 export function getSampleMedia(type: CapturedMedia['type'], index: number): CapturedMedia {
   return type === 'photo'
     ? {

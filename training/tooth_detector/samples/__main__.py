@@ -1,4 +1,4 @@
-"""Writes the test fixtures and the preview's beach: `python -m tooth_detector.samples`."""
+"""Writes the test fixtures and the preview's pictures: `python -m tooth_detector.samples`."""
 
 import json
 from pathlib import Path
@@ -8,6 +8,7 @@ import numpy as np
 
 from ..arrays import Pixels, scale_pixels
 from .beach import render_beach
+from .collection import write_collection_media
 from .sand import Plot
 
 REPOSITORY_DIRECTORY = Path(__file__).parents[3]
@@ -60,3 +61,4 @@ def write_preview_beach(output_directory: Path) -> None:
 if __name__ == "__main__":
     write_fixtures(REPOSITORY_DIRECTORY / "test/fixtures/scenes")
     write_preview_beach(REPOSITORY_DIRECTORY / "dev/camera")
+    write_collection_media(REPOSITORY_DIRECTORY / "dev/collection/samples")
