@@ -8,6 +8,7 @@ import {
 import type { Clock } from '../../src/services/platform/Clock';
 import type { Unsubscribe } from '../../src/services/platform/Lifecycle';
 import { DAY_MS, SECOND_MS } from '../../src/utils/time';
+import { simulateDelay } from '../simulateDelay';
 
 export const STORE_BEHAVIOURS = [
   'working',
@@ -29,9 +30,6 @@ const PLANS: Plan[] = [
   { productId: 'toothline_premium_monthly', period: 'monthly', displayPrice: '$3.99', price: 3.99 },
   { productId: YEARLY_PRODUCT_ID, period: 'yearly', displayPrice: '$19.99', price: 19.99 },
 ];
-
-const waitFor = (durationMs: number): Promise<void> =>
-  new Promise(resolve => setTimeout(resolve, durationMs));
 
 /** A store with two plans that keeps its subscription in memory and never renews it. */
 export class FakeBilling implements Billing {
@@ -65,7 +63,7 @@ export class FakeBilling implements Billing {
   }
 
   async purchase(productId: string): Promise<PurchaseResult> {
-    await Promise.all([this.simulateNetwork(), waitFor(PURCHASE_DELAY_MS)]);
+    await Promise.all([this.simulateNetwork(), simulateDelay(PURCHASE_DELAY_MS)]);
     switch (this.behaviour) {
       case 'refusing':
         throw new BillingError('refused');
@@ -108,7 +106,7 @@ export class FakeBilling implements Billing {
       throw new BillingError('unreachable');
     }
     if (this.behaviour === 'slow') {
-      await waitFor(SLOW_DELAY_MS);
+      await simulateDelay(SLOW_DELAY_MS);
     }
   }
 

@@ -1,5 +1,6 @@
 import type { Lifecycle } from '../../src/services/platform/Lifecycle';
 import { defineControl } from '../controls/previewControls';
+import { simulateDelay } from '../simulateDelay';
 
 const APP_SWITCH_MS = 100;
 
@@ -19,7 +20,7 @@ const isForeground = (): boolean => appState.getValue() === 'foreground';
 /** Leaves the app and returns to it. */
 export async function simulateAppSwitch(): Promise<void> {
   appState.setValue('background');
-  await new Promise(resolve => setTimeout(resolve, APP_SWITCH_MS));
+  await simulateDelay(APP_SWITCH_MS);
   appState.setValue('foreground');
 }
 

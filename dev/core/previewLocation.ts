@@ -1,5 +1,6 @@
 import type { LocationSource } from '../../src/services/location/LocationSource';
 import { defineControl } from '../controls/previewControls';
+import { simulateDelay } from '../simulateDelay';
 
 const FIX_DELAY_MS = 400;
 
@@ -18,7 +19,7 @@ const position = defineControl({
 
 export const previewLocation: LocationSource = {
   async getCurrentPosition() {
-    await new Promise(resolve => setTimeout(resolve, FIX_DELAY_MS));
+    await simulateDelay(FIX_DELAY_MS);
     const name = position.getValue();
     if (name === 'no signal') {
       throw new Error('Simulated position timeout');

@@ -1,6 +1,7 @@
 import { clear, createStore, del, delMany, get, getMany, keys, set, setMany } from 'idb-keyval';
 import type { KeyValueStorage } from '../../src/services/platform/KeyValueStorage';
 import { defineAction, defineControl } from '../controls/previewControls';
+import { simulateDelay } from '../simulateDelay';
 
 const SLOW_READ_MS = 10_000;
 const database = createStore('toothline-records', 'values');
@@ -27,7 +28,7 @@ async function runRead<Result>(read: () => Promise<Result>): Promise<Result> {
     throw new Error('Simulated read failure');
   }
   if (storageControl.getValue() === 'slow') {
-    await new Promise(resolve => setTimeout(resolve, SLOW_READ_MS));
+    await simulateDelay(SLOW_READ_MS);
   }
   return read();
 }

@@ -2,6 +2,7 @@ import modelUrl from '../../assets/models/tooth-detector.onnx?url';
 import type { DetectorSession } from '../../src/services/detection';
 import { modelControl } from '../camera/cameraControls';
 import type { WorkerReply, WorkerRequest } from './detectorWorker';
+import { simulateDelay } from '../simulateDelay';
 
 const SLOW_LOAD_MS = 20_000;
 
@@ -23,7 +24,7 @@ export async function loadPreviewDetector(): Promise<DetectorSession> {
     throw new Error('Simulated model failure');
   }
   if (modelControl.getValue() === 'slow') {
-    await new Promise(resolve => setTimeout(resolve, SLOW_LOAD_MS));
+    await simulateDelay(SLOW_LOAD_MS);
   }
   const worker = new Worker(new URL('./detectorWorker.ts', import.meta.url), { type: 'module' });
   try {

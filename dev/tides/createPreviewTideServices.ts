@@ -3,6 +3,7 @@ import type { TideServices } from '../../src/services/tides/TideServices';
 import { defineControl } from '../controls/previewControls';
 import { previewClock } from '../core/previewClock';
 import { defineSampleFavouriteActions } from './sampleFavourites';
+import { simulateDelay } from '../simulateDelay';
 
 const SLOW_ANSWER_MS = 10_000;
 
@@ -18,7 +19,7 @@ async function runRequest<Result>(request: () => Promise<Result>): Promise<Resul
     throw new Error('Simulated tide source failure');
   }
   if (tideSourceControl.getValue() === 'slow') {
-    await new Promise(resolve => setTimeout(resolve, SLOW_ANSWER_MS));
+    await simulateDelay(SLOW_ANSWER_MS);
   }
   return request();
 }
