@@ -8,5 +8,6 @@ dependencies:
   - numpy=2.5
   - py-opencv=4.13
   - onnx=1.21
+  - onnxruntime=1.24
   - ruff
   - mypy

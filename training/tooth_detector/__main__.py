@@ -1,68 +1,101 @@
-"""Trains, calibrates and exports the detector: `python -m tooth_detector IMAGE_DIRECTORY`."""
+"""Trains, calibrates and exports the detector."""
 
 import argparse
 import logging
-import multiprocessing
-from concurrent.futures import ProcessPoolExecutor
+import secrets
 from pathlib import Path
+from typing import NamedTuple
 
+import cv2
 import torch
 
-from .calibration import calibrate_detector
+from .batches import BatchStream, stream_batches
+from .calibration import calibrate_detector, compose_holdout_scenes
 from .export import export_detector
-from .mining import load_networks
 from .networks.detector import Detector
-from .train_classifiers import train_classifiers
-from .train_proposer import train_proposer
-from .workspace import Workspace, limit_threads
+from .synthesis.photos import read_photos
+from .training import Trainer, train_detector
 
-MODEL_PATH = Path(__file__).parents[2] / "assets/models/tooth-detector.onnx"
+TRAINING_DIRECTORY = Path(__file__).parents[1]
+CHECKPOINT_PATH = TRAINING_DIRECTORY / "checkpoint.pt"
+MODEL_PATH = TRAINING_DIRECTORY.parent / "assets/models/tooth-detector.onnx"
+
+
+class BatchSize(NamedTuple):
+    """What one training step takes."""
+
+    scene_count: int
+    crop_count: int
+
+
+BATCH_SIZES = {"cuda": BatchSize(16, 4096), "cpu": BatchSize(4, 192)}
+
+logger = logging.getLogger(__package__)
 
 
 def parse_arguments() -> argparse.Namespace:
     """Parse the command line."""
+    shared = argparse.ArgumentParser(add_help=False)
+    shared.add_argument("image_directory", type=Path, help="has teeth/, distractors/, backgrounds/")
+    shared.add_argument("--checkpoint", type=Path, default=CHECKPOINT_PATH, help="the weights")
     parser = argparse.ArgumentParser(prog="python -m tooth_detector", description=__doc__)
-    parser.add_argument("image_directory", type=Path, help="has teeth/, distractors/, backgrounds/")
-    parser.add_argument(
-        "--work-directory",
-        type=Path,
-        required=True,
-        help="for caches and checkpoints; a later run keeps the proposer and resumes the rest",
-    )
-    parser.add_argument("--output", type=Path, default=MODEL_PATH, help="the ONNX file to write")
-    parser.add_argument("--seed", type=int, default=1)
-    parser.add_argument("--proposer-steps", type=int, default=15_000)
-    parser.add_argument("--classifier-rounds", type=int, default=400)
-    parser.add_argument("--threads", type=int, default=2, help="of the training process")
-    parser.add_argument("--workers", type=int, default=2, help="processes that compose scenes")
-    arguments = parser.parse_args()
-    for name in ("teeth", "distractors", "backgrounds"):
-        if not (arguments.image_directory / name).is_dir():
-            parser.error(f"image_directory {arguments.image_directory} has no {name}/ directory")
-    return arguments
+    commands = parser.add_subparsers(required=True)
+
+    train = commands.add_parser("train", parents=[shared], help=run_training.__doc__)
+    train.add_argument("--minutes", type=float, default=120)
+    train.add_argument("--learning-rate", type=float, default=0.006)
+    train.add_argument("--seed", type=int, default=secrets.randbits(31), help="default: random")
+    train.add_argument("--workers", type=int, default=1, help="processes that compose scenes")
+    train.add_argument("--threads", type=int, default=3, help="of the training process")
+    train.set_defaults(run_command=run_training)
+
+    export = commands.add_parser("export", parents=[shared], help=run_export.__doc__)
+    export.add_argument("--output", type=Path, default=MODEL_PATH, help="the ONNX file to write")
+    export.set_defaults(run_command=run_export)
+    return parser.parse_args()
+
+
+def load_detector(checkpoint_path: Path) -> Detector:
+    """Return a detector with the weights at `checkpoint_path`."""
+    detector = Detector()
+    detector.load_state_dict(torch.load(checkpoint_path))
+    return detector
+
+
+def run_training(arguments: argparse.Namespace) -> None:
+    """Continue from the checkpoint, or start anew if it does not exist, and overwrite it."""
+    device = torch.device("cuda" if torch.cuda.is_available() else "cpu")
+    is_resumed = arguments.checkpoint.exists()
+    origin = arguments.checkpoint if is_resumed else "random weights"
+    logger.info("training on %s with seed %d from %s", device, arguments.seed, origin)
+    torch.manual_seed(arguments.seed)
+    torch.set_num_threads(arguments.threads)
+    batch_size = BATCH_SIZES[device.type]
+    photos = read_photos(arguments.image_directory, "train")
+    stream = BatchStream(photos, batch_size.scene_count, arguments.seed)
+    detector = load_detector(arguments.checkpoint) if is_resumed else Detector()
+    trainer = Trainer(detector, device, batch_size.crop_count, arguments.learning_rate)
+    batches = stream_batches(stream, arguments.workers)
+    train_detector(trainer, batches, 60 * arguments.minutes, arguments.checkpoint)
+
+
+def run_export(arguments: argparse.Namespace) -> None:
+    """Calibrate the checkpoint on the held-out photographs, and write the model."""
+    detector = load_detector(arguments.checkpoint).eval()
+    detector.fuse_layers()
+    scenes = compose_holdout_scenes(read_photos(arguments.image_directory, "holdout"))
+    calibrate_detector(detector, scenes)
+    export_detector(detector, scenes, arguments.output)
 
 
 def main() -> None:
-    """Train the networks, calibrate them and write the model."""
+    """Run the command."""
     arguments = parse_arguments()
-    logging.basicConfig(level=logging.INFO, format="%(asctime)s %(message)s")
-    arguments.work_directory.mkdir(parents=True, exist_ok=True)
-    workspace = Workspace(arguments.image_directory, arguments.work_directory, arguments.seed)
-    torch.manual_seed(arguments.seed)
-    torch.set_num_threads(arguments.threads)
-    # The cache must exist before the workers start, or each of them would build it.
-    workspace.load_library("train")
-
-    context = multiprocessing.get_context("spawn")
-    with ProcessPoolExecutor(arguments.workers, context, limit_threads) as executor:
-        if not workspace.get_checkpoint_path("proposer").exists():
-            train_proposer(workspace, executor, arguments.proposer_steps)
-        if arguments.classifier_rounds > 0:
-            train_classifiers(workspace, executor, arguments.classifier_rounds)
-
-    detector = Detector(*load_networks(workspace))
-    calibrate_detector(workspace, detector)
-    export_detector(detector, arguments.output)
+    logging.basicConfig(format="%(asctime)s %(message)s")
+    logger.setLevel(logging.INFO)
+    # Forked worker processes cannot use an inherited thread pool.
+    cv2.setNumThreads(0)
+    arguments.run_command(arguments)
 
 
 if __name__ == "__main__":

@@ -1,5 +1,7 @@
 """Array aliases, and typed wrappers of the OpenCV calls that every module shares."""
 
+from collections.abc import Sequence
+
 import cv2
 import numpy as np
 from numpy.typing import NDArray
@@ -36,7 +38,12 @@ def sample_log_uniform(rng: Rng, low: float, high: float) -> float:
     return float(low * (high / low) ** rng.random())
 
 
-def choose_item[T](rng: Rng, weights: dict[T, float]) -> T:
+def sample_item[T](rng: Rng, items: Sequence[T]) -> T:
+    """Draw one of `items`, each with the same probability."""
+    return items[int(rng.integers(len(items)))]
+
+
+def sample_weighted_item[T](rng: Rng, weights: dict[T, float]) -> T:
     """Draw a key of `weights` with a probability proportional to its value."""
     cumulative = np.cumsum(list(weights.values()))
     return list(weights)[int(np.searchsorted(cumulative, rng.random() * cumulative[-1]))]

@@ -3,21 +3,25 @@
 import logging
 import math
 
+import numpy as np
 import torch
 from torch import Tensor
 
 from .mining import label_candidates
 from .networks.detector import Detector
+from .synthesis.library import Library
+from .synthesis.photos import Photos
 from .synthesis.scenes import Scene, compose_empty_scene, compose_scene
-from .workspace import Workspace
 
 # A square with the area of a 720 x 1280 frame.
 HOLDOUT_SCENE_PX = 960
 HOLDOUT_SCENE_COUNT = 600
+HOLDOUT_SEED = 1
+SCENE_PAIRS_PER_REFRESH = 5
 DEFAULT_SENSITIVITY = 0.6
 # The fitted probability of a tooth that the default sensitivity demands. It is above the
 # sensitivity itself because teeth are far rarer on a beach than in the scenes.
-DEFAULT_PROBABILITY = 0.75
+DEFAULT_PROBABILITY = 0.66
 # A wider view holds more debris per tooth, which the scenes do not model, so the odds of a tooth
 # are multiplied by its size relative to this fraction of the image (a 3 cm tooth at 60 cm).
 NEUTRAL_RELATIVE_SIZE = 0.05
@@ -27,22 +31,23 @@ TEMPERATURE = 2.4
 logger = logging.getLogger(__name__)
 
 
-def compose_holdout_scenes(workspace: Workspace) -> list[Scene]:
+def compose_holdout_scenes(photos: Photos) -> list[Scene]:
     """Return scenes with a few teeth each, alternating with scenes that have none."""
-    rng, library = workspace.create_rng("calibration"), workspace.load_library("holdout")
-    return [
-        compose_scene(rng, library, HOLDOUT_SCENE_PX, tooth_probability=0.12)
-        if index % 2
-        else compose_empty_scene(rng, library, HOLDOUT_SCENE_PX)
-        for index in range(HOLDOUT_SCENE_COUNT)
-    ]
+    rng, library = np.random.default_rng(HOLDOUT_SEED), Library(photos)
+    scenes = []
+    for index in range(HOLDOUT_SCENE_COUNT // 2):
+        if index % SCENE_PAIRS_PER_REFRESH == 0:
+            library.refresh_contents(rng)
+        scenes.append(compose_scene(rng, library, HOLDOUT_SCENE_PX, tooth_odds=0.14))
+        scenes.append(compose_empty_scene(rng, library, HOLDOUT_SCENE_PX))
+    return scenes
 
 
-def describe_scene(detector: Detector, scene: Scene) -> Tensor:
+def extract_labelled_features(detector: Detector, scene: Scene) -> Tensor:
     """Return a row of features, then the label, for each candidate in `scene`."""
     with torch.no_grad():
-        features, boxes = detector.describe_candidates(torch.from_numpy(scene.pixels)[None])
-    targets, is_labelled = label_candidates(scene, boxes)
+        features, boxes = detector.extract_features(torch.from_numpy(scene.pixels)[None])
+    targets, is_labelled = label_candidates(torch.from_numpy(scene.boxes), boxes)
     return torch.cat([features, targets[:, :1]], dim=1)[is_labelled]
 
 
@@ -61,10 +66,9 @@ def compute_logit(probability: float) -> float:
     return math.log(probability / (1 - probability))
 
 
-def calibrate_detector(workspace: Workspace, detector: Detector) -> None:
-    """Set `detector.feature_weights` from the held-out split."""
-    scenes = compose_holdout_scenes(workspace)
-    rows = torch.cat([describe_scene(detector, scene) for scene in scenes])
+def calibrate_detector(detector: Detector, scenes: list[Scene]) -> None:
+    """Set `detector.feature_weights` from held-out `scenes`."""
+    rows = torch.cat([extract_labelled_features(detector, scene) for scene in scenes])
     weights = fit_logistic_regression(rows[:, :-1], rows[:, -1:])
     weights[-2] += 1
     weights[-1] -= math.log(NEUTRAL_RELATIVE_SIZE) + compute_logit(DEFAULT_PROBABILITY)

@@ -5,26 +5,26 @@ from dataclasses import dataclass
 import torch
 from torch import Tensor
 
+from .batches import Batch
 from .networks.candidates import build_pyramid, compute_ious, propose_candidates
-from .networks.classifiers import CROP_PX, Classifiers
+from .networks.classifiers import CROP_PX
 from .networks.crops import compute_crop_sides, crop_candidates, crop_thumbnails
-from .networks.proposer import Proposer
-from .synthesis.scenes import Scene, compose_empty_scene, compose_scene
-from .workspace import Workspace
+from .networks.detector import Detector
+from .networks.proposer import MIN_PEAK_LOGIT
 
 MAX_SHIFT_PX = 2
 PATCH_PX = CROP_PX + 2 * MAX_SHIFT_PX
-SCENES_PER_SHARD = 150
-EMPTY_SCENE_PERIOD = 3
+CANDIDATES_PER_SCENE = 64
 MIN_POSITIVE_IOU = 0.4
 MAX_NEGATIVE_IOU = 0.25
-MIN_PROPOSAL_LOGIT = -2.5
-EASY_NEGATIVE_PROBABILITY = 0.05
+EASY_NEGATIVE_PROBABILITY = 0.08
+# A negative on which the screener errs by this much is always kept.
+HARD_NEGATIVE_ERROR = 0.125
 
 
 @dataclass(frozen=True)
 class Examples:
-    """Rows of uint8 NHWC patches, with their targets and the verifier's latest errors."""
+    """Rows of uint8 NHWC patches, with their targets and the screener's errors."""
 
     patches: Tensor
     # The label, then the edges as `CropClassifier` predicts them.
@@ -32,51 +32,31 @@ class Examples:
     errors: Tensor
 
 
-def load_networks(workspace: Workspace) -> tuple[Proposer, Classifiers]:
-    """Return the networks from their latest checkpoints, ready for inference."""
-    proposer, classifiers = Proposer(), Classifiers()
-    proposer.load_state_dict(workspace.load_checkpoint("proposer"))
-    classifiers.load_state_dict(workspace.load_checkpoint("classifiers"))
-    classifiers.screener.fuse_layers()
-    classifiers.verifier.fuse_layers()
-    return proposer.eval(), classifiers.eval()
+def label_candidates(tooth_boxes: Tensor, boxes: Tensor) -> tuple[Tensor, Tensor]:
+    """Return the targets of `boxes`, and whether each is clearly a tooth or clearly not one.
 
-
-def label_candidates(scene: Scene, boxes: Tensor) -> tuple[Tensor, Tensor]:
-    """Return the targets of `boxes`, and whether each is clearly a tooth or clearly not one."""
+    `tooth_boxes` has the rows of `Scene.boxes`.
+    """
     # The last row matches nothing; it keeps the maximum defined for a scene without teeth.
-    teeth = torch.cat([torch.from_numpy(scene.boxes), torch.tensor([[-99.0, -99, -98, -98, 1]])])
+    teeth = torch.cat([tooth_boxes, boxes.new_tensor([[-99, -99, -98, -98, 1]])])
     low, high = teeth[:, :2], teeth[:, 2:4]
     ious, matches = compute_ious(boxes, torch.cat([(low + high) / 2, high - low], 1)).max(dim=1)
     is_positive = (ious >= MIN_POSITIVE_IOU) & (teeth[matches, 4] == 0)
     distances = torch.cat([boxes[:, :2] - low[matches], high[matches] - boxes[:, :2]], dim=1)
     edges = distances[:, [1, 0, 3, 2]] / compute_crop_sides(boxes)
-    targets = torch.cat([torch.ones(len(boxes), 1), edges], dim=1) * is_positive[:, None]
+    targets = torch.cat([boxes.new_ones(len(boxes), 1), edges], dim=1) * is_positive[:, None]
     return targets, is_positive | (ious < MAX_NEGATIVE_IOU)
 
 
-def mine_scene(proposer: Proposer, classifiers: Classifiers, scene: Scene) -> Examples:
-    """Return the teeth of `scene`, its hard negatives and a sample of its easy negatives."""
-    pyramid = build_pyramid(torch.from_numpy(scene.pixels)[None])
-    _, boxes = propose_candidates(proposer, pyramid, MIN_PROPOSAL_LOGIT, 48 + 2 * len(scene.boxes))
-    targets, is_labelled = label_candidates(scene, boxes)
-    logits, _ = classifiers.screener(crop_thumbnails(pyramid, boxes))
+def mine_examples(detector: Detector, batch: Batch) -> Examples:
+    """Return the teeth of `batch`, its hard negatives and a sample of its easy negatives."""
+    pyramid = build_pyramid(batch.pixels.flatten(0, 1)[None])
+    max_count = CANDIDATES_PER_SCENE * len(batch.pixels)
+    _, boxes = propose_candidates(detector.proposer, pyramid, MIN_PEAK_LOGIT, max_count)
+    targets, is_labelled = label_candidates(batch.boxes, boxes)
+    logits, _ = detector.screener(crop_thumbnails(pyramid, boxes))
     errors = (logits.sigmoid() - targets[:, 0]).abs()
-    probability = EASY_NEGATIVE_PROBABILITY + targets[:, 0] + (4 * errors) ** 2
-    is_kept = is_labelled & (torch.rand(len(boxes)) < probability)
+    probability = EASY_NEGATIVE_PROBABILITY + targets[:, 0] + errors / HARD_NEGATIVE_ERROR
+    is_kept = is_labelled & (torch.rand_like(errors) < probability)
     patches = crop_candidates(pyramid, boxes[is_kept], PATCH_PX).permute(0, 2, 3, 1)
     return Examples(patches.round().to(torch.uint8), targets[is_kept], errors[is_kept])
-
-
-def mine_shard(workspace: Workspace, shard_index: int) -> None:
-    """Mine fresh training scenes with the latest checkpoints, and write the shard's file."""
-    rng, library = workspace.create_rng("mining", shard_index), workspace.load_library("train")
-    torch.manual_seed(int(rng.integers(2**31)))
-    proposer, classifiers = load_networks(workspace)
-    with torch.inference_mode():
-        parts = []
-        for index in range(SCENES_PER_SHARD):
-            compose = compose_scene if index % EMPTY_SCENE_PERIOD else compose_empty_scene
-            parts.append(mine_scene(proposer, classifiers, compose(rng, library)))
-        fields = {name: torch.cat([vars(part)[name] for part in parts]) for name in vars(parts[0])}
-    workspace.save_checkpoint(f"shard-{shard_index:06d}", fields)

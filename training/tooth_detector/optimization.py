@@ -4,7 +4,8 @@ import torch
 from torch import Tensor, nn
 
 MOMENTUM = 0.92
-WEIGHT_DECAY = 0.03
+WEIGHT_DECAY = 0.05
+ADAM_RATE_FACTOR = 0.25
 WARMUP_FRACTION = 0.01
 DECAY_FRACTION = 0.7
 # The quintic Newton-Schulz iteration of Jordan et al. 2024, "Muon".
@@ -45,7 +46,7 @@ class Optimizer:
         rate = self.learning_rate * schedule
         self.network.zero_grad()
         torch.autograd.backward(loss)
-        self.adam.param_groups[0]["lr"] = rate / 4
+        self.adam.param_groups[0]["lr"] = rate * ADAM_RATE_FACTOR
         self.adam.step()
         with torch.no_grad():
             for parameter, momentum in self.momenta.items():

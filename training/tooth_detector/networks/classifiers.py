@@ -33,7 +33,8 @@ class CropClassifier(nn.Module):
         features = features - features.mean(dim=(1, 2, 3), keepdim=True)
         for layer, is_residual in zip(self.layers, self.residual_flags, strict=True):
             features = (layer(features) + features if is_residual else layer(features)).relu_()
-        outputs = self.head(features.reshape(-1, ROTATION_COUNT, self.head.in_features))
+        outputs = self.head(features.reshape(-1, ROTATION_COUNT, self.head.in_features)).float()
+        # Each rotation predicts one edge. The scales and the offset suit the initial weights.
         return outputs[:, :, 0].sum(dim=1) * 0.5, outputs[:, :, 1] * 0.1 + 0.33
 
     def fuse_layers(self) -> None:
@@ -41,29 +42,33 @@ class CropClassifier(nn.Module):
         self.layers = nn.ModuleList(layer.fuse_convolution() for layer in self.layers)
 
 
-class Classifiers(nn.Module):
-    """The screener, which discards most candidates cheaply, and the verifier, which decides."""
+def build_screener() -> CropClassifier:
+    """Return the network that discards most candidates cheaply, from a thumbnail."""
+    return CropClassifier(
+        [
+            RotatedConvolution((3, 32), 3, stride=2),
+            RotatedConvolution((32, 64), 3, stride=2),
+            RotatedConvolution((64, 64), 3, padding=1),
+            RotatedConvolution((64, 64), 3, padding=1),
+            RotatedConvolution((64, 96), 3),
+            RotatedConvolution((96, 128), 3),
+        ]
+    )
 
-    def __init__(self) -> None:
-        """Create both networks."""
-        super().__init__()
-        self.screener = CropClassifier(
-            [
-                RotatedConvolution((3, 32), 3, stride=2),
-                RotatedConvolution((32, 48), 3, stride=2),
-                RotatedConvolution((48, 48), 3, padding=1),
-                RotatedConvolution((48, 64), 3),
-                RotatedConvolution((64, 96), 3),
-            ]
-        )
-        self.verifier = CropClassifier(
-            [
-                RotatedConvolution((3, 32), 5, stride=2),
-                RotatedConvolution((32, 64), 3, stride=2),
-                RotatedConvolution((64, 64), 3, padding=1),
-                RotatedConvolution((64, 96), 3, stride=2),
-                RotatedConvolution((96, 96), 3, padding=1),
-                RotatedConvolution((96, 128), 3),
-                RotatedConvolution((128, 192), 3),
-            ]
-        )
+
+def build_verifier() -> CropClassifier:
+    """Return the network that decides, from a full crop."""
+    return CropClassifier(
+        [
+            RotatedConvolution((3, 32), 5, stride=2),
+            RotatedConvolution((32, 32), 3, padding=1),
+            RotatedConvolution((32, 96), 3, stride=2),
+            RotatedConvolution((96, 96), 3, padding=1),
+            RotatedConvolution((96, 96), 3, padding=1),
+            RotatedConvolution((96, 160), 3, stride=2),
+            RotatedConvolution((160, 160), 3, padding=1),
+            RotatedConvolution((160, 160), 3, padding=1),
+            RotatedConvolution((160, 160), 3),
+            RotatedConvolution((160, 256), 3),
+        ]
+    )

@@ -18,13 +18,13 @@ class RegionSampler(torch.autograd.Function):
         _context: object, image: Tensor, corners: Tensor, _batch_indices: Tensor, output_px: int
     ) -> Tensor:
         """Sample each row of left, top, right and bottom in `corners` from the one `image`."""
-        size = torch.tensor([int(image.shape[3]), int(image.shape[2])])
-        steps = (torch.arange(output_px)[:, None] + 0.5) / output_px
+        size = corners.new_tensor([int(image.shape[3]), int(image.shape[2])])
+        steps = (torch.arange(output_px, device=image.device)[:, None] + 0.5) / output_px
         low, high = corners[:, None, :2], corners[:, None, 2:]
         x, y = ((low + (high - low) * steps) * 2 / size - 1).unbind(dim=2)
         grid = torch.stack(torch.broadcast_tensors(x[:, None, :], y[:, :, None]), dim=3)
-        images = image.expand(len(corners), -1, -1, -1)
-        return functional.grid_sample(images, grid, align_corners=False)
+        strip = functional.grid_sample(image, grid.flatten(0, 1)[None], align_corners=False)
+        return strip.view(3, len(corners), output_px, output_px).transpose(0, 1)
 
     @staticmethod
     def symbolic(
@@ -34,7 +34,7 @@ class RegionSampler(torch.autograd.Function):
         batch_indices: torch.Value,
         output_px: int,
     ) -> torch.Value:
-        """Add the ONNX node that equals `forward`."""
+        """Add the ONNX node that equals `forward`, except within a pixel of the image's border."""
         sizes = {"output_height_i": output_px, "output_width_i": output_px}
         return graph.op("RoiAlign", image, corners, batch_indices, sampling_ratio_i=1, **sizes)
 
@@ -49,7 +49,7 @@ def crop_candidates(
 ) -> Tensor:
     """Return `output_px` samples a side around each box, `stride` crop pixels apart."""
     sides = compute_crop_sides(boxes) * stride
-    thresholds = MAX_CROP_SOURCE_PX * 2.0 ** torch.arange(len(pyramid) - 2)
+    thresholds = MAX_CROP_SOURCE_PX * 2.0 ** torch.arange(len(pyramid) - 2, device=boxes.device)
     levels = (sides > thresholds).long().sum(dim=1)
     extents = sides * (output_px / CROP_PX / 2)
     corners = torch.cat([boxes[:, :2] - extents, boxes[:, :2] + extents], dim=1)
@@ -66,6 +66,11 @@ def crop_candidates(
 def crop_thumbnails(pyramid: list[Tensor], boxes: Tensor) -> Tensor:
     """Return the screener's input for each box."""
     return crop_candidates(pyramid, boxes, THUMBNAIL_PX, stride=2)
+
+
+def shrink_crops(crops: Tensor) -> Tensor:
+    """Approximate `crop_thumbnails` from full `crops`, for examples whose scene is discarded."""
+    return functional.avg_pool2d(crops[:, :, 1:-1, 1:-1], 3, 2)
 
 
 def refine_boxes(boxes: Tensor, edges: Tensor) -> Tensor:

@@ -4,20 +4,20 @@ import torch
 from torch import Tensor, nn
 
 from .candidates import build_pyramid, propose_candidates, select_best
-from .classifiers import Classifiers
+from .classifiers import build_screener, build_verifier
 from .crops import crop_candidates, crop_thumbnails, refine_boxes
 from .proposer import Proposer
 
 # Each stage passes on at most this many candidates above this logit, which bounds a frame's time.
 MIN_PROPOSAL_LOGIT, MAX_PROPOSAL_COUNT = -1.8, 96
-MIN_SCREENER_LOGIT, OUTPUT_ROW_COUNT = -2.2, 16
-# The verifier takes a second look at a few candidates whose logit is this near to the decision.
-UNCERTAIN_LOGIT, UNCERTAIN_MARGIN, MAX_UNCERTAIN_COUNT = 1.0, 2.0, 5
+MIN_SCREENER_LOGIT, OUTPUT_ROW_COUNT = -1.5, 14
+# The verifier runs again, on a mirrored crop, for a few logits this near to the decision.
+UNCERTAIN_LOGIT, UNCERTAIN_MARGIN, MAX_UNCERTAIN_COUNT = 1.5, 2.0, 2
 # The app shows whole percentages, and must never claim certainty.
 MAX_CONFIDENCE = 0.99
 
 
-def select_survivors(scores: Tensor, min_score: float, max_count: int) -> Tensor:
+def select_nonempty_best(scores: Tensor, min_score: float, max_count: int) -> Tensor:
     """Return the indices of the best scores above `min_score`, and always that of the highest."""
     return select_best(scores + 100 * (scores >= scores.max()).float(), min_score, max_count)
 
@@ -25,24 +25,28 @@ def select_survivors(scores: Tensor, min_score: float, max_count: int) -> Tensor
 class Detector(nn.Module):
     """Proposes candidates, screens them, and verifies the best."""
 
-    def __init__(self, proposer: Proposer, classifiers: Classifiers) -> None:
-        """Join the trained networks. Until it is calibrated, only the verifier's logit counts."""
+    def __init__(self) -> None:
+        """Create the networks. Until calibration, only the verifier's logit counts."""
         super().__init__()
-        self.proposer = proposer
-        self.screener, self.verifier = classifiers.screener, classifiers.verifier
-        # Maps the features of `describe_candidates` to the logit of the confidence.
+        self.proposer, self.screener, self.verifier = Proposer(), build_screener(), build_verifier()
+        # Maps the features of `extract_features` to the logit of the confidence.
         self.feature_weights = torch.tensor([[1.0], [0], [0], [0]])
 
+    def fuse_layers(self) -> None:
+        """Give the classifiers plain convolutions, for inference only."""
+        self.screener.fuse_layers()
+        self.verifier.fuse_layers()
+
     def verify_candidates(self, pyramid: list[Tensor], boxes: Tensor) -> tuple[Tensor, Tensor]:
-        """Return logits and refined boxes; an uncertain logit is averaged with a mirrored look."""
+        """Return logits and refined boxes; an uncertain logit is averaged with its mirror's."""
         logits, edges = self.verifier(crop_candidates(pyramid, boxes))
         boxes = refine_boxes(boxes, edges)
         closeness = -(logits - UNCERTAIN_LOGIT).abs()
-        indices = select_survivors(closeness, -UNCERTAIN_MARGIN, MAX_UNCERTAIN_COUNT)
+        indices = select_nonempty_best(closeness, -UNCERTAIN_MARGIN, MAX_UNCERTAIN_COUNT)
         second_logits, _ = self.verifier(crop_candidates(pyramid, boxes[indices]).transpose(2, 3))
         return logits.scatter(0, indices, (logits[indices] + second_logits) / 2), boxes
 
-    def describe_candidates(self, image: Tensor) -> tuple[Tensor, Tensor]:
+    def extract_features(self, image: Tensor) -> tuple[Tensor, Tensor]:
         """Return features and centre-size boxes of the candidates that reach the verifier.
 
         The features are the verifier's logit, the proposer's logit, the logarithm of the box's
@@ -54,7 +58,7 @@ class Detector(nn.Module):
         )
         screener_logits, edges = self.screener(crop_thumbnails(pyramid, boxes))
         scores = screener_logits + proposal_logits / 2
-        indices = select_survivors(scores, MIN_SCREENER_LOGIT, OUTPUT_ROW_COUNT)
+        indices = select_nonempty_best(scores, MIN_SCREENER_LOGIT, OUTPUT_ROW_COUNT)
         logits, boxes = self.verify_candidates(pyramid, refine_boxes(boxes, edges)[indices])
         image_side = torch.as_tensor(image.shape[1] * image.shape[2]).float().sqrt()
         sizes = (torch.maximum(boxes[:, 2], boxes[:, 3]) / image_side).clamp(max=0.15).log()
@@ -63,7 +67,7 @@ class Detector(nn.Module):
 
     def forward(self, image: Tensor) -> Tensor:
         """Return rows of left, top, right, bottom in pixels and confidence, padded with zeros."""
-        features, boxes = self.describe_candidates(image)
+        features, boxes = self.extract_features(image)
         confidences = (features @ self.feature_weights).sigmoid().clamp(max=MAX_CONFIDENCE)
         centers, extents = boxes[:, :2], boxes[:, 2:] / 2
         rows = torch.cat([centers - extents, centers + extents, confidences], dim=1)

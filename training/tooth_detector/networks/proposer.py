@@ -9,6 +9,7 @@ OUTPUT_STRIDE = 4
 REFERENCE_SIZE = 16.0
 # Logit, centre offset x and y, and log width and height.
 OUTPUT_CHANNEL_COUNT = 5
+MIN_PEAK_LOGIT = -4.0
 
 
 def build_convolution(input_count: int, output_count: int, stride: int) -> nn.Sequential:
@@ -32,14 +33,15 @@ class Proposer(nn.Module):
             nn.ReLU(inplace=True),
             build_convolution(16, 32, 2),
             build_convolution(32, 32, 1),
-            build_convolution(32, 48, 2),
-            build_convolution(48, 48, 1),
+            build_convolution(32, 64, 2),
+            build_convolution(64, 64, 1),
+            build_convolution(64, 64, 1),
         )
         # The body has stride 8; each of its cells predicts 2 x 2 output cells.
-        self.head = nn.Conv2d(48, 4 * OUTPUT_CHANNEL_COUNT, 1)
+        self.head = nn.Conv2d(64, 4 * OUTPUT_CHANNEL_COUNT, 1)
         with torch.no_grad():
             self.head.weight.mul_(0.1)
-            self.head.get_parameter("bias").zero_()[:4] = -4
+            self.head.get_parameter("bias").zero_()[:4] = MIN_PEAK_LOGIT
 
     def forward(self, image: Tensor) -> Tensor:
         """Map N x 3 x H x W values in 0..255 to N x 5 x H/4 x W/4."""
@@ -49,7 +51,7 @@ class Proposer(nn.Module):
 def decode_level(output: Tensor) -> tuple[Tensor, Tensor]:
     """Return the logits and centre-size boxes of the heatmap peaks of one image's `output`."""
     logits = output[:, :1]
-    is_peak = (logits >= functional.max_pool2d(logits, 3, 1, 1)) & (logits > -4)
+    is_peak = (logits >= functional.max_pool2d(logits, 3, 1, 1)) & (logits > MIN_PEAK_LOGIT)
     indices = torch.nonzero(is_peak.flatten())[:, 0]
     peaks = output[0].flatten(1).index_select(1, indices).T
     column_count = output.shape[3]

@@ -12,6 +12,7 @@ from ..arrays import (
     generate_noise,
     mix_colors,
     quantize_pixels,
+    sample_item,
     sample_log_uniform,
 )
 from .shading import Surface, inflate_mask, shade_surface
@@ -80,7 +81,7 @@ def add_digits(rng: Rng, ground: Pixels) -> Pixels:
     height += palm * (blur_image(height, width / 3) - height)
     creases = np.exp(-np.abs(generate_noise(rng, shape, width * 2.2, 0.35)) * 14)
     blush = generate_fractal_noise(rng, shape, width)[..., None] * np.array([0.02, 0.05, 0.05])
-    color = np.array(SKIN_COLORS[rng.integers(len(SKIN_COLORS))]) * rng.normal(1, 0.03, 3)
+    color = np.array(sample_item(rng, SKIN_COLORS)) * rng.normal(1, 0.03, 3)
     albedo = color * (1 + blush - creases[..., None] * np.array([0.12, 0.22, 0.22]))
     albedo = mix_colors(albedo, sample_surface_color(rng), nails * max(0, rng.uniform(-1.5, 1)))
     mask = np.clip(height / 2 - 0.5, 0, 1)
@@ -89,8 +90,6 @@ def add_digits(rng: Rng, ground: Pixels) -> Pixels:
     return quantize_pixels(mix_colors(ground * shadow[..., None], skin, mask))
 
 
-def render_ground(rng: Rng, size_px: int) -> Pixels:
-    """Render a square background of any kind."""
-    renderers = (render_plain, render_plain, render_wood, render_cloth, render_sand, render_sand)
-    ground = renderers[rng.integers(len(renderers))](rng, size_px)
-    return add_digits(rng, ground) if rng.random() < 0.4 else ground
+def render_tabletop(rng: Rng, size_px: int) -> Pixels:
+    """Render a square of any surface that people lay their finds on."""
+    return sample_item(rng, (render_plain, render_plain, render_wood, render_cloth))(rng, size_px)

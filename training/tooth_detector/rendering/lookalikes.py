@@ -6,11 +6,11 @@ from ..arrays import (
     Floats,
     Pixels,
     Rng,
-    choose_item,
     generate_fractal_noise,
     generate_noise,
     mix_colors,
     sample_log_uniform,
+    sample_weighted_item,
 )
 from .outlines import draw_branches, draw_pebble_outline, draw_shard_outline, draw_valve_outline
 from .shading import (
@@ -123,4 +123,4 @@ RENDERER_WEIGHTS = {
 
 def render_lookalike(rng: Rng) -> Pixels:
     """Render a negative of any kind and colour."""
-    return choose_item(rng, RENDERER_WEIGHTS)(rng, sample_fossil_color(rng))
+    return sample_weighted_item(rng, RENDERER_WEIGHTS)(rng, sample_fossil_color(rng))

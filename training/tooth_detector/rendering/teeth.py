@@ -13,6 +13,7 @@ from ..arrays import (
     generate_fractal_noise,
     generate_noise,
     mix_colors,
+    sample_item,
     sample_log_uniform,
 )
 from .shading import (
@@ -92,11 +93,15 @@ def build_tooth_surface(
     return Surface(mask, height, albedo, gloss)
 
 
+def sample_worn_tooth(rng: Rng) -> tuple[ToothShape, Floats]:
+    """Draw a tooth of any taxon, and the silhouette that breaks and surf have left of it."""
+    shape = sample_tooth_shape(rng, TAXA[sample_item(rng, [*TAXA, "megalodon", "bull", "lemon"])])
+    return shape, erode_outline(rng, break_tooth(rng, shape), sample_log_uniform(rng, 1.2, 8))
+
+
 def render_tooth(rng: Rng) -> Pixels:
     """Render a tooth of any taxon, colour and condition."""
-    names = [*TAXA, "megalodon", "bull", "lemon"]
-    shape = sample_tooth_shape(rng, TAXA[names[rng.integers(len(names))]])
-    mask = erode_outline(rng, break_tooth(rng, shape), sample_log_uniform(rng, 0.9, 7))
+    shape, mask = sample_worn_tooth(rng)
     crown_color = sample_fossil_color(rng)
     is_one_color = rng.random() < 0.55
     root_color = crown_color * rng.uniform(0.65, 1.4) if is_one_color else sample_fossil_color(rng)

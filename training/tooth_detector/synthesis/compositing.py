@@ -17,6 +17,10 @@ class Light:
     shadow_offset: tuple[float, float]
     shadow_blur: float
     shadow_opacity: float
+    # The share of `shadow_opacity` per channel: a shadow is blue under the sky and red on skin.
+    shadow_tint: tuple[float, float, float] = (1, 1, 1)
+    # Of the narrow shadow all around an object that lies on the ground.
+    contact_opacity: float = 0
 
 
 @dataclass(frozen=True)
@@ -32,7 +36,14 @@ def sample_light(rng: Rng) -> Light:
     """Draw lighting between overcast and a low sun."""
     azimuth, length = rng.uniform(0, 2 * np.pi), sample_log_uniform(rng, 0.015, 0.15)
     offset = (float(length * np.cos(azimuth)), float(length * np.sin(azimuth)))
-    return Light(offset, sample_log_uniform(rng, 0.01, 0.06), rng.uniform(0.05, 0.88))
+    warmth = rng.normal(0, 0.13)
+    return Light(
+        shadow_offset=offset,
+        shadow_blur=sample_log_uniform(rng, 0.008, 0.06),
+        shadow_opacity=rng.uniform(0.05, 0.88),
+        shadow_tint=(min(1, 1 - warmth), 1, min(1, 1 + warmth)),
+        contact_opacity=max(0, rng.uniform(-0.9, 0.9)),
+    )
 
 
 def warp_sprite(rng: Rng, mipmap: Mipmap, size_px: float, tilt: float = 0.3) -> Floats:
@@ -56,14 +67,13 @@ def recolor_sprite(rng: Rng, sprite: Floats, recolor_probability: float) -> Floa
     """Blacken, bleach or tint `sprite` with `recolor_probability`, else jitter its colour."""
     if rng.random() >= recolor_probability:
         gain = rng.normal(1, 0.05, 3) * sample_log_uniform(rng, 0.7, 1.6)
-        sprite[..., :3] *= gain.astype(np.float32)
-        return sprite
+        return np.asarray(cv2.multiply(sprite, (*gain, 1)))
     luminance = sprite[..., 1] + 4
     mean = float((luminance * sprite[..., 3]).sum() / (sprite[..., 3].sum() + 1)) + 1
     color = sample_fossil_color(rng, black_probability=0.62)
     gamma = rng.uniform(0.6, 1.9) if color[1] < 65 else rng.uniform(0.45, 1.2)
-    sprite[..., :3] = ((luminance / mean) ** gamma)[..., None] * color
-    return sprite
+    shading = (luminance / mean) ** gamma
+    return np.asarray(cv2.merge([*(shading * channel for channel in color), sprite[..., 3]]))
 
 
 def bury_sprite(rng: Rng, sprite: Floats) -> None:
@@ -79,8 +89,8 @@ def bury_sprite(rng: Rng, sprite: Floats) -> None:
         sprite[..., 3] *= np.clip((limit - depth) * rng.uniform(6, 25) + 0.5, 0, 1)
 
 
-def harmonize_sprite(rng: Rng, sprite: Floats, light: Light, ground_color: Floats) -> None:
-    """Light `sprite` as its scene is lit, so that being pasted is no sign of being a tooth.
+def harmonize_sprite(rng: Rng, sprite: Floats, light: Light, ground_color: Floats) -> Floats:
+    """Return `sprite` lit as its scene is lit, so that being pasted is no sign of being a tooth.
 
     The side that faces its shadow darkens, the rim reflects the ground, and the edge softens.
     """
@@ -92,10 +102,13 @@ def harmonize_sprite(rng: Rng, sprite: Floats, light: Light, ground_color: Float
     facing = slope_x * float(direction[0]) + slope_y * float(direction[1])
     strength = light.shadow_opacity * rng.uniform(0.3, 1.8) / (float(facing.max()) + 1e-6)
     bounce = (1 - dome) * rng.uniform(0, 0.7) + rng.uniform(0, 0.08)
-    color = cv2.cvtColor(sprite, cv2.COLOR_RGBA2RGB)
-    color += (ground_color * 0.6 - color) * cv2.cvtColor(bounce, cv2.COLOR_GRAY2RGB)
-    sprite[..., :3] = color * cv2.cvtColor(np.exp(facing * strength), cv2.COLOR_GRAY2RGB)
-    sprite[..., 3] *= np.clip(blur_image(alpha, side * rng.uniform(0, 0.012)) * 2 - 0.8, 0, 1)
+    shading = np.exp(facing * strength)
+    channels = [
+        (sprite[..., index] * (1 - bounce) + 0.6 * float(ground_color[index]) * bounce) * shading
+        for index in range(3)
+    ]
+    softness = np.clip(blur_image(alpha, side * rng.uniform(0, 0.012)) * 2 - 0.8, 0, 1)
+    return np.asarray(cv2.merge([*channels, sprite[..., 3] * softness]))
 
 
 def paste_sprite(
@@ -113,10 +126,12 @@ def paste_sprite(
     size_px = side / 1.5
     offset_x, offset_y = (offset * size_px for offset in light.shadow_offset)
     shadow = cv2.warpAffine(alpha, np.array([[1, 0, offset_x], [0, 1, offset_y]]), (side, side))
-    shadow = 1 - light.shadow_opacity * blur_image(shadow, light.shadow_blur * size_px)
+    shadow = light.shadow_opacity * blur_image(shadow, light.shadow_blur * size_px)
+    if light.contact_opacity > 0:
+        shadow += (1 - shadow) * light.contact_opacity * blur_image(alpha, 0.025 * size_px)
 
     ground = scene[top + rows.start : top + rows.stop, left + columns.start : left + columns.stop]
-    ground *= cv2.cvtColor(shadow[rows, columns], cv2.COLOR_GRAY2RGB)
+    ground *= cv2.merge([1 - tint * shadow[rows, columns] for tint in light.shadow_tint])
     color = np.minimum(cv2.cvtColor(sprite[rows, columns], cv2.COLOR_RGBA2RGB), 255)
     change = (color - ground) * cv2.cvtColor(visible_alpha, cv2.COLOR_GRAY2RGB)
     ground += change

@@ -2,10 +2,10 @@
 
 from dataclasses import dataclass, replace
 
-import cv2
 import numpy as np
 
-from ..arrays import Floats, Pixels, Rng, sample_log_uniform, scale_pixels
+from ..arrays import Floats, Pixels, Rng, sample_item, sample_log_uniform
+from .backgrounds import sample_background
 from .camera import capture_scene
 from .compositing import (
     Placement,
@@ -20,11 +20,12 @@ from .library import Library, Mipmap
 
 SCENE_PX = 512
 MIN_TOOTH_PX = 24
-PHOTO_SPRITE_PROBABILITY = 0.62
+PHOTO_SPRITE_PROBABILITY = 0.72
 # People lay their finds on a palm or a table, where an object is more often a tooth.
-DISPLAY_PROBABILITY = 0.22
-DISPLAY_DISTRACTOR_RATE = 0.2
+DISPLAY_PROBABILITY = 0.2
+DISPLAY_ODDS_FACTOR = 8
 HARMONIZATION_PROBABILITY = 0.6
+MAX_OBJECT_COUNT = 70
 MIN_CONTRAST = 16
 MAX_CLIPPED_FRACTION = 0.25
 
@@ -38,41 +39,14 @@ class Scene:
     boxes: Floats
 
 
-def choose_background(rng: Rng, library: Library, is_display: bool) -> tuple[Pixels, float]:
-    """Return a background and its zoom: a hand or a table if `is_display`, else the ground."""
-    if is_display and library.palm_backgrounds and rng.random() < 0.5:
-        images, zoom = library.palm_backgrounds, sample_log_uniform(rng, 1.2, 3.5)
-    elif is_display or rng.random() < 0.06:
-        images, zoom = library.rendered_backgrounds, sample_log_uniform(rng, 0.8, 2.5)
-    else:
-        images, zoom = library.photo_backgrounds, sample_log_uniform(rng, 0.4, 2.2)
-    image = images[rng.integers(len(images))]
-    return (scale_pixels(image, 0.5), zoom * 2) if zoom < 0.65 else (image, zoom)
-
-
-def sample_background(rng: Rng, library: Library, size_px: int, is_display: bool) -> Floats:
-    """Return a rotated, stretched and tinted square of a background."""
-    image, zoom = choose_background(rng, library, is_display)
-    spread = 0.08 if is_display else 0.2
-    center = np.array(image.shape[1::-1]) * rng.uniform(0.5 - spread, 0.5 + spread, 2)
-    rotation = cv2.getRotationMatrix2D((0, 0), rng.uniform(0, 360), zoom)[:, :2]
-    linear = rotation @ (np.eye(2) + rng.uniform(-0.22, 0.22, (2, 2)))
-    matrix = np.column_stack([linear, size_px / 2 - linear @ center])
-    warped = cv2.warpAffine(image, matrix, (size_px, size_px), borderMode=cv2.BORDER_REFLECT)
-    saturation = rng.uniform(0.4, 1.4)
-    color_matrix = saturation * np.eye(3) + (1 - saturation) / 3
-    color_matrix *= rng.normal(1, 0.06, (3, 1)) * sample_log_uniform(rng, 0.7, 1.3)
-    return np.asarray(cv2.transform(warped, color_matrix), np.float32)
-
-
 def choose_sprite(rng: Rng, library: Library, is_tooth: bool) -> tuple[Mipmap, float]:
     """Return a sprite and the probability of recolouring it."""
     if rng.random() < PHOTO_SPRITE_PROBABILITY:
-        sprites, probability = library.photo_teeth if is_tooth else library.photo_distractors, 0.55
+        sprites, probability = library.photo_teeth if is_tooth else library.photo_distractors, 0.48
     else:
         sprites = library.rendered_teeth if is_tooth else library.rendered_distractors
         probability = 0.1
-    return sprites[rng.integers(len(sprites))], probability
+    return sample_item(rng, sprites), probability
 
 
 def label_placement(placement: Placement, size_px: int) -> list[float]:
@@ -84,20 +58,20 @@ def label_placement(placement: Placement, size_px: int) -> list[float]:
 
 
 def compose_scene(
-    rng: Rng, library: Library, size_px: int = SCENE_PX, tooth_probability: float = 0.42
+    rng: Rng, library: Library, size_px: int = SCENE_PX, tooth_odds: float = 0.72
 ) -> Scene:
     """Scatter teeth and distractors of similar sizes, some of them touching, on a background."""
     is_display = rng.random() < DISPLAY_PROBABILITY
     scene = sample_background(rng, library, size_px, is_display)
-    distractor_weight = (1 - tooth_probability) * (DISPLAY_DISTRACTOR_RATE if is_display else 1)
+    odds = tooth_odds * DISPLAY_ODDS_FACTOR if is_display else tooth_odds
     light = sample_light(rng)
     typical_px = sample_log_uniform(rng, 29, 105)
-    object_count = int(min(70.0, rng.uniform(0.45, 0.8) * (size_px / typical_px) ** 2))
+    object_count = int(min(MAX_OBJECT_COUNT, rng.uniform(0.45, 0.8) * (size_px / typical_px) ** 2))
     teeth: list[tuple[float, float, float]] = []
     rows = []
     x, y, previous_px = size_px / 2, size_px / 2, typical_px
     for _ in range(object_count):
-        is_tooth = rng.uniform(-distractor_weight, tooth_probability) > 0
+        is_tooth = rng.random() < odds / (1 + odds)
         object_px = max(MIN_TOOTH_PX, typical_px * sample_log_uniform(rng, 0.72, 1.4))
         if rng.random() < 0.2:
             angle, gap = rng.uniform(0, 7), (object_px + previous_px) * rng.uniform(0.37, 0.56)
@@ -111,7 +85,7 @@ def compose_scene(
         mipmap, recolor_probability = choose_sprite(rng, library, is_tooth)
         sprite = recolor_sprite(rng, warp_sprite(rng, mipmap, object_px), recolor_probability)
         if rng.random() < HARMONIZATION_PROBABILITY:
-            harmonize_sprite(rng, sprite, light, scene[int(y) % size_px, int(x) % size_px])
+            sprite = harmonize_sprite(rng, sprite, light, scene[int(y) % size_px, int(x) % size_px])
         if rng.random() < 0.2:
             bury_sprite(rng, sprite)
         object_light = replace(light, shadow_opacity=light.shadow_opacity * rng.uniform(0.7, 1.1))
@@ -122,6 +96,19 @@ def compose_scene(
     boxes = np.array(rows, np.float32).reshape(-1, 5)
     boxes = boxes[(boxes[:, 2:4] - boxes[:, :2]).min(axis=1) > 1]
     return Scene(capture_scene(rng, scene, typical_px), boxes)
+
+
+def compose_heap_scene(rng: Rng, library: Library, size_px: int = SCENE_PX) -> Scene:
+    """Return a heap of shell hash and wrack, whose overlaps and gaps can resemble teeth."""
+    scene = sample_background(rng, library, size_px, is_display=False)
+    light, typical_px = sample_light(rng), sample_log_uniform(rng, 35, 110)
+    spread_px = min(size_px / 2, typical_px * 3)
+    for _ in range(MAX_OBJECT_COUNT):
+        mipmap, recolor_probability = choose_sprite(rng, library, is_tooth=False)
+        sprite = warp_sprite(rng, mipmap, typical_px * sample_log_uniform(rng, 0.6, 1.6))
+        x, y = size_px / 2 + rng.uniform(-spread_px, spread_px, 2)
+        paste_sprite(scene, recolor_sprite(rng, sprite, recolor_probability), (x, y), light)
+    return Scene(capture_scene(rng, scene, MIN_TOOTH_PX), np.zeros((0, 5), np.float32))
 
 
 def compose_empty_scene(rng: Rng, library: Library, size_px: int = SCENE_PX) -> Scene:

@@ -3,7 +3,16 @@
 import cv2
 import numpy as np
 
-from ..arrays import Floats, Pixels, Rng, blur_image, generate_noise, mix_colors, scale_pixels
+from ..arrays import (
+    Floats,
+    Pixels,
+    Rng,
+    blur_image,
+    generate_fractal_noise,
+    generate_noise,
+    mix_colors,
+    scale_pixels,
+)
 from ..rendering.lookalikes import render_stone
 from ..rendering.outlines import draw_shard_outline
 from ..rendering.shading import (
@@ -39,14 +48,30 @@ def center_on_canvas(cutout: Pixels) -> Floats:
 
 def deform_canvas(rng: Rng, canvas: Floats) -> Floats:
     """Bend and taper `canvas` smoothly."""
-    strength = rng.uniform(0, 0.06)
-    x = GRID_X * (1 + rng.normal(0, 0.12) * GRID_Y) + rng.normal(0, 0.08) * GRID_Y**2
-    y = GRID_Y * rng.uniform(1, 1.2) + rng.normal(0, 0.1) * GRID_X**2
+    strength = rng.uniform(0, 0.075)
+    x = GRID_X * (1 + rng.normal(0, 0.14) * GRID_Y) + rng.normal(0, 0.1) * GRID_Y**2
+    y = (
+        GRID_Y * rng.uniform(1, 1.25)
+        + rng.normal(0, 0.12) * GRID_X**2
+        + rng.normal(0, 0.08) * GRID_Y**2
+    )
     maps = [
         (axis + strength * generate_noise(rng, CANVAS_SHAPE, 55) + 1) * (CANVAS_PX / 2)
         for axis in (x, y)
     ]
     return np.asarray(cv2.remap(canvas, maps[0], maps[1], cv2.INTER_LINEAR))
+
+
+def recolor_by_region(rng: Rng, color: Floats, mask: Floats) -> Floats:
+    """Give the top and the bottom of a cut-out two mineral colours, as on a crown and its root."""
+    luminance = color[..., 1] + 4
+    detail = luminance / (float((luminance * mask).sum() / (mask.sum() + 1)) + 1)
+    depth = (
+        GRID_Y - rng.uniform(0, 0.4) * (1 + GRID_X**2) + 0.1 * generate_noise(rng, mask.shape, 40)
+    )
+    colors = [sample_fossil_color(rng, black_probability=0.25) for _ in range(2)]
+    albedo = mix_colors(colors[0], colors[1], depth * rng.uniform(2, 10) + 0.5)
+    return np.asarray(albedo * (detail ** rng.uniform(0.4, 1))[..., None])
 
 
 def vary_cutout(rng: Rng, canvas: Floats) -> Pixels:
@@ -60,9 +85,12 @@ def vary_cutout(rng: Rng, canvas: Floats) -> Pixels:
     if rng.random() < 0.3:
         stains = generate_noise(rng, CANVAS_SHAPE, rng.uniform(15, 70))[..., None]
         color = color * np.exp(stains * (0.2 + rng.normal(0, 0.05, 3)))
-    if rng.random() < 0.45:
+    if rng.random() < 0.25:
+        color = recolor_by_region(rng, color, mask)
+    if rng.random() < 0.5:
         height = inflate_mask(mask, rng.uniform(0, 0.5)) * rng.uniform(0.4, 0.9)
         height += blur_image(color[..., 1], 1.5) * 0.03
+        height += generate_fractal_noise(rng, CANVAS_SHAPE, 25) * 2 * rng.random() ** 3
         color = shade_surface(rng, Surface(mask, height, color, rng.uniform(0, 0.9)))
     return crop_sprite(color, mask)
 
