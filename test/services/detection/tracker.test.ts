@@ -93,6 +93,18 @@ describe('alerts', () => {
     );
   });
 
+  it('does not alert on a false positive that appears in every other frame', () => {
+    const frames = Array.from({ length: 40 }, (_, index) => (index % 2 === 0 ? [TOOTH] : []));
+
+    expect(listAlertFrames(trackFrames(frames))).toEqual([]);
+  });
+
+  it('needs one more detection for each missed frame before the alert', () => {
+    const frames = [[TOOTH], [], ...repeatFrame(5, TOOTH)];
+
+    expect(listAlertFrames(trackFrames(frames))).toEqual([4]);
+  });
+
   it('does not join false positives that jump about in consecutive frames', () => {
     const frames = [0.4, 0.55, 0.35, 0.6, 0.38].map(x => [createDetection(x, 0.5, 0.04)]);
 
