@@ -25,7 +25,7 @@ export interface TrackHistory {
   id: number;
   box: Box;
   confidence: number;
-  /** Frames with a detection, less frames without one. */
+  /** Frames with a detection, less frames without one, and never below 0. */
   hitCount: number;
   /** Consecutive frames without a detection. */
   missCount: number;
@@ -84,10 +84,11 @@ export function recordHit(
   };
 }
 
-/** A miss cancels a hit, so debris that is detected in only half of the frames is never confirmed. */
+/** A miss cancels a hit, so debris that is detected in alternate frames is never confirmed. */
 export function recordMiss(history: TrackHistory, cameraShift: Vector): TrackHistory {
   const box = translateBox(history.box, cameraShift);
-  return { ...history, box, hitCount: history.hitCount - 1, missCount: history.missCount + 1 };
+  const hitCount = Math.max(0, history.hitCount - 1);
+  return { ...history, box, hitCount, missCount: history.missCount + 1 };
 }
 
 export function isVisible(history: TrackHistory): boolean {

@@ -105,6 +105,12 @@ describe('alerts', () => {
     expect(listAlertFrames(trackFrames(frames))).toEqual([4]);
   });
 
+  it('alerts on the third steady frame, however long the tooth flickered before', () => {
+    const flicker = Array.from({ length: 20 }, () => [[TOOTH], [], []]).flat();
+
+    expect(listAlertFrames(trackFrames([...flicker, ...repeatFrame(5, TOOTH)]))).toEqual([62]);
+  });
+
   it('does not join false positives that jump about in consecutive frames', () => {
     const frames = [0.4, 0.55, 0.35, 0.6, 0.38].map(x => [createDetection(x, 0.5, 0.04)]);
 
