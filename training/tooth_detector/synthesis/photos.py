@@ -35,6 +35,10 @@ def read_image(path: Path, conversion: int) -> Pixels:
     image = cv2.imread(str(path), cv2.IMREAD_UNCHANGED)
     if image is None:
         raise ValueError(f"Cannot decode image {path}")
+    if image.dtype != np.uint8:
+        raise ValueError(f"Image {path} has dtype {image.dtype}; expected uint8")
+    if conversion == cv2.COLOR_BGRA2RGBA and image.shape[2:] != (4,):
+        raise ValueError(f"Cut-out {path} has no alpha channel")
     return np.asarray(cv2.cvtColor(image, conversion))
 
 
@@ -47,7 +51,7 @@ def read_split(directory: Path, split: Split, conversion: int) -> dict[str, Pixe
         if (f"{directory.name}/{path.name}" in holdout_paths) == (split == "holdout")
     }
     if not images:
-        raise ValueError(f"Directory {directory} has no image of split {split}")
+        raise ValueError(f"Directory {directory} has no {split} image; see {HOLDOUT_LIST_PATH}")
     return images
 
 
@@ -56,11 +60,14 @@ def read_photos(image_directory: Path, split: Split) -> Photos:
     teeth = read_split(image_directory / "teeth", split, cv2.COLOR_BGRA2RGBA)
     distractors = read_split(image_directory / "distractors", split, cv2.COLOR_BGRA2RGBA)
     backgrounds = read_split(image_directory / "backgrounds", split, cv2.COLOR_BGR2RGB)
+    stones = [image for image in distractors.values() if image[..., 3].mean() > MIN_STONE_ALPHA]
+    if not stones:
+        raise ValueError(f"No {split} distractor is a pebble (mean alpha above {MIN_STONE_ALPHA})")
     return Photos(
         tooth_canvases=[center_on_canvas(tooth) for tooth in teeth.values()],
         distractor_canvases=[center_on_canvas(image) for image in distractors.values()],
         distractors=list(distractors.values()),
-        stones=[image for image in distractors.values() if image[..., 3].mean() > MIN_STONE_ALPHA],
+        stones=stones,
         backgrounds=list(backgrounds.values()),
         palms=[image for name, image in backgrounds.items() if name.startswith("palm")],
     )
