@@ -6,6 +6,7 @@ from torch import Tensor
 from torch.nn import functional
 
 from .arrays import Floats
+from .networks.candidates import build_pyramid
 from .networks.proposer import OUTPUT_STRIDE, REFERENCE_SIZE, Proposer
 from .synthesis.scenes import SCENE_PX, Scene
 
@@ -65,14 +66,14 @@ def compute_level_loss(output: Tensor, targets: Tensor) -> Tensor:
 
 def compute_proposer_loss(proposer: Proposer, pixels: Tensor, targets: list[Tensor]) -> Tensor:
     """Return the loss per scene of the uint8 NHWC `pixels`, over all trained levels."""
-    images = functional.avg_pool2d(pixels.permute(0, 3, 1, 2).float(), 2)
+    pyramid = build_pyramid(pixels)
+    levels = [pyramid[level] for level in TRAINED_LEVELS]
     # The levels share one mosaic, so that batch normalisation has one set of statistics for all.
-    side = images.shape[2]
-    mosaic = functional.pad(images, (0, side // 2), value=128)
+    side = levels[0].shape[2]
+    mosaic = functional.pad(levels[0], (0, side // 2), value=128)
     # The top and left of each of `TRAINED_LEVELS`: the first fills the left, the others the right.
     origins = [(0, 0), (0, side), (side * 5 // 8, side + side // 8)]
-    for top, left in origins[1:]:
-        images = functional.avg_pool2d(images, 2)
+    for (top, left), images in zip(origins[1:], levels[1:], strict=True):
         mosaic[:, :, top : top + images.shape[2], left : left + images.shape[3]] = images
     outputs = proposer(mosaic.contiguous(memory_format=torch.channels_last)).float()
     losses = []

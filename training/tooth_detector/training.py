@@ -1,4 +1,4 @@
-"""The training loop. Each step trains the proposer, mines its candidates and trains on those."""
+"""The training loop. Each step mines new scenes, then trains all three networks."""
 
 import logging
 import time

@@ -17,7 +17,7 @@ LEVEL_LOGIT_BONUS = 0.4
 
 
 def build_pyramid(image: Tensor) -> list[Tensor]:
-    """Return the uint8 1 x H x W x 3 `image` as float NCHW at scales 1, 1/2, 1/4 and so on."""
+    """Return the uint8 NHWC `image` as float NCHW at scales 1, 1/2, 1/4 and so on."""
     pyramid = [image.permute(0, 3, 1, 2).float()]
     for _ in range(1, PYRAMID_LEVEL_COUNT):
         pyramid.append(functional.avg_pool2d(pyramid[-1], 2))

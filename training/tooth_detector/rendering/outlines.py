@@ -3,7 +3,7 @@
 import cv2
 import numpy as np
 
-from ..arrays import Floats, Rng, sample_log_uniform
+from ..arrays import Floats, Rng, sample_item, sample_log_uniform
 from .shading import CANVAS_PX, CANVAS_SHAPE, GRID_X, GRID_Y, erode_outline, round_corners
 
 
@@ -49,7 +49,7 @@ def draw_branches(rng: Rng, thickness_px: float, curl: float, branch_count: int)
     mask = np.zeros(CANVAS_SHAPE, np.float32)
     nodes = [(np.array([CANVAS_PX / 2, 14.0]), np.pi / 2)]
     for branch_index in range(branch_count + 1):
-        point, heading = nodes[rng.integers(len(nodes))]
+        point, heading = sample_item(rng, nodes)
         is_stem = branch_index == 0
         heading += 0 if is_stem else rng.uniform(0.4, 1.2) * rng.choice([-1, 1])
         for _ in range(12 if is_stem else int(rng.integers(2, 8))):

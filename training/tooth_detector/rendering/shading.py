@@ -13,6 +13,7 @@ from ..arrays import (
     generate_fractal_noise,
     generate_noise,
     quantize_pixels,
+    sample_item,
 )
 
 CANVAS_PX = 160
@@ -49,7 +50,7 @@ class Surface:
 def sample_fossil_color(rng: Rng, black_probability: float = 0.4) -> Floats:
     """Draw an RGB colour. Teeth and lookalikes share it, so colour cannot separate them."""
     colors = BLACK_COLORS if rng.random() < black_probability else MINERAL_COLORS
-    color = np.array(colors[rng.integers(len(colors))])
+    color = np.array(sample_item(rng, colors))
     return np.asarray(color * rng.uniform(0.8, 1.15) * rng.normal(1, 0.03, 3), np.float32)
 
 

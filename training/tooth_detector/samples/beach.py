@@ -7,7 +7,7 @@ from itertools import product
 import cv2
 import numpy as np
 
-from ..arrays import Floats, Pixels, Rng, quantize_pixels, sample_log_uniform
+from ..arrays import Floats, Pixels, Rng, quantize_pixels, sample_item, sample_log_uniform
 from ..rendering import lookalikes
 from ..rendering.teeth import render_black_tooth
 from ..rendering.tooth_shapes import Taxon
@@ -74,7 +74,7 @@ def scatter_debris(rng: Rng, plot: Plot, image: Floats, shore: Floats, teeth: Fl
             clearance_px = TOOTH_CLEARANCE_M * plot.pixels_per_metre + size_px / 2
             if np.any(np.linalg.norm(teeth - (x, y), axis=1) < clearance_px):
                 continue
-            sprite = warp_sprite(rng, mipmaps[rng.integers(len(mipmaps))], size_px, tilt=0.15)
+            sprite = warp_sprite(rng, sample_item(rng, mipmaps), size_px, tilt=0.15)
             wrapped_xs = [x, x + (plot.width_px if x < size_px else -plot.width_px)]
             wrapped_ys = [y, y + (plot.height_px if y < size_px else -plot.height_px)]
             for center in product(wrapped_xs, wrapped_ys):
